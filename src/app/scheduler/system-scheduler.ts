@@ -1,0 +1,31 @@
+import { requireOptionalNativeModule } from 'expo';
+import { randomUUID } from 'expo-crypto';
+// The package's index also starts its push-token registration, which throws in Expo Go on Android.
+import {
+  getPermissionsAsync,
+  requestPermissionsAsync,
+} from 'expo-notifications/build/NotificationPermissions';
+import { Platform } from 'react-native';
+
+import { createAndroidScheduler } from './android-scheduler';
+import { createIosScheduler } from './ios/ios-scheduler';
+import { MODULE_NAME, type AndroidModule, type IosModule, type Phone } from './native-module';
+import type { Scheduler } from './scheduler';
+import { unavailableScheduler } from './unavailable-scheduler';
+
+const phone: Phone = {
+  now: () => Date.now(),
+  newId: () => randomUUID().toLowerCase(),
+  notificationPermission: async () => (await getPermissionsAsync()).status,
+  async requestNotifications() {
+    await requestPermissionsAsync();
+  },
+};
+
+export function createSystemScheduler(): Scheduler {
+  const native = requireOptionalNativeModule<AndroidModule | IosModule>(MODULE_NAME);
+  if (!native) return unavailableScheduler;
+  return Platform.OS === 'ios'
+    ? createIosScheduler(native as IosModule, phone)
+    : createAndroidScheduler(native as AndroidModule, phone);
+}

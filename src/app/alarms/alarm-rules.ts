@@ -1,0 +1,79 @@
+import { dequal } from 'dequal/lite';
+
+import type { Records } from '../../database/records';
+import type { Alarm } from '../../database/schemas';
+import { nameLengthError, tidyName } from '../../utils/text';
+import type { Rule } from '../context';
+import type { ArmedAlarm } from '../scheduler/scheduler';
+import { DEFAULT_SOUND_ID } from '../sounds/catalogue';
+import { repeatDays } from './repeat';
+
+/** What the user chooses for an alarm. */
+export type AlarmForm = Pick<Alarm, 'hour' | 'minute' | 'repeatType' | 'days' | 'soundId' | 'label'>;
+
+export const NEW_ALARM: AlarmForm = {
+  hour: 7,
+  minute: 0,
+  repeatType: 'once',
+  days: [],
+  soundId: DEFAULT_SOUND_ID,
+  label: '',
+};
+
+export interface AlarmErrors {
+  days: string | null;
+  label: string | null;
+}
+
+export function alarmErrors({ repeatType, days, label }: AlarmForm): AlarmErrors {
+  return {
+    days: repeatType === 'custom' && days.length === 0 ? 'Choose at least one day.' : null,
+    label: nameLengthError(label),
+  };
+}
+
+/** Adds the alarm, or replaces the one with this id. Saving switches it on. */
+export function putAlarm(id: string, form: AlarmForm): Rule {
+  return (records, { now }) => {
+    const { hour, minute, repeatType, soundId } = form;
+    const alarm: Alarm = {
+      id,
+      hour,
+      minute,
+      repeatType,
+      days: repeatDays(form),
+      soundId,
+      label: tidyName(form.label),
+      enabled: true,
+      systemAlarmIds: [],
+      createdAt: records.alarms.find((other) => other.id === id)?.createdAt ?? now,
+    };
+    return { ...records, alarms: [...records.alarms.filter((other) => other.id !== id), alarm] };
+  };
+}
+
+export function switchAlarm(id: string, enabled: boolean): Rule {
+  return (records) => ({
+    ...records,
+    alarms: records.alarms.map((alarm) => (alarm.id === id ? { ...alarm, enabled } : alarm)),
+  });
+}
+
+export function removeAlarm(id: string): Rule {
+  return (records) => ({ ...records, alarms: records.alarms.filter((alarm) => alarm.id !== id) });
+}
+
+/** The same records if every alarm already names the system alarms that are held for it. */
+export function withSystemAlarmIds(records: Records, held: ArmedAlarm[]): Records {
+  const alarms = records.alarms.map((alarm) => {
+    const systemAlarmIds = held
+      .filter(({ payload }) => payload.role === 'alarm' && payload.alarmId === alarm.id)
+      .map(({ id }) => id);
+    return dequal(systemAlarmIds, alarm.systemAlarmIds) ? alarm : { ...alarm, systemAlarmIds };
+  });
+  return alarms.every((alarm, index) => alarm === records.alarms[index]) ? records : { ...records, alarms };
+}
+
+export function byTimeOfDay(a: Alarm, b: Alarm): number {
+  return a.hour - b.hour || a.minute - b.minute || a.createdAt - b.createdAt;
+}

@@ -1,0 +1,6 @@
+import { runInThisContext } from 'node:vm';
+
+/** Moves the process to a time zone. Jest hands tests a copy of `process.env`, which the engine ignores. */
+export function setTimeZone(zone: string) {
+  runInThisContext('process').env.TZ = zone;
+}

@@ -18,6 +18,17 @@ export const MAX_LEVEL = 10;
 export const LOG_NOTATIONS = ['lnLog', 'logLog10'] as const;
 export type LogNotation = (typeof LOG_NOTATIONS)[number];
 
+export const REPEAT_TYPES = ['once', 'weekdays', 'weekends', 'custom'] as const;
+
+export const ATTEMPT_SOURCES = ['alarm', 'levelCheck', 'practice', 'training'] as const;
+
+export const RANGES = {
+  reRingMinutes: [1, 15],
+  solveLimitMinutes: [1, 15],
+  giveUpAfter: [1, 10],
+  trainingCount: [1, 10],
+} as const;
+
 /** One formula in each form that the app shows or speaks. */
 export interface Typeset {
   latex: string;

@@ -1,0 +1,39 @@
+import { OPEN_PAGE_KEY, countSealedPages, parsePage, sealedPageKey } from '../history-pages';
+
+/** AsyncStorage in a Map. Set `failsReads` or `failsWrites` to make it refuse. */
+export function createMemoryStore(initial = {}) {
+  const texts = new Map<string, string>(Object.entries(initial));
+  const refuseIf = (fails) => {
+    if (fails) throw new Error('Storage refused.');
+  };
+  const store = {
+    texts,
+    failsReads: false,
+    failsWrites: false,
+    async getAllKeys() {
+      refuseIf(store.failsReads);
+      return [...texts.keys()];
+    },
+    async multiGet(keys) {
+      refuseIf(store.failsReads);
+      return keys.map((key) => [key, texts.get(key) ?? null]);
+    },
+    async setItem(key, value) {
+      refuseIf(store.failsWrites);
+      texts.set(key, value);
+    },
+    async removeItem(key) {
+      refuseIf(store.failsWrites);
+      texts.delete(key);
+    },
+  };
+  return store;
+}
+
+/** Every history entry among stored texts, oldest first. */
+export function storedHistory(texts: Map<string, string>) {
+  const sealed = Array.from({ length: countSealedPages([...texts.keys()]) }, (_, index) =>
+    sealedPageKey(index),
+  );
+  return [...sealed, OPEN_PAGE_KEY].flatMap((key) => parsePage(texts.get(key) ?? '').entries);
+}

@@ -1,0 +1,48 @@
+import * as v from 'valibot';
+
+import type { KeyValueStore } from './key-value-store';
+
+/** Keys with their new text; null removes the key. */
+export type Writes = Map<string, string | null>;
+
+export const TRANSACTION_KEY = 'transaction';
+export const transactionSchema = v.array(v.tuple([v.string(), v.nullable(v.string())]));
+
+export interface Transactions {
+  /** Stores all of the writes or, rejecting, none. */
+  commit(writes: Writes): Promise<void>;
+  /** Reads keys as the last commit left them. */
+  read(keys: string[]): Promise<Map<string, string | null>>;
+}
+
+/**
+ * Several writes are first stored together under one key, and count as made from then on. Whatever is
+ * `unfinished` after a kill or a failure is carried out again with the next commit.
+ */
+export function createTransactions(store: KeyValueStore, unfinished: Writes | null): Transactions {
+  async function carryOut(writes: Writes): Promise<void> {
+    for (const [key, value] of writes) {
+      await (value === null ? store.removeItem(key) : store.setItem(key, value));
+    }
+  }
+
+  return {
+    async commit(writes) {
+      if (!unfinished && writes.size <= 1) return carryOut(writes);
+      const all = new Map([...(unfinished ?? []), ...writes]);
+      if (writes.size > 0) await store.setItem(TRANSACTION_KEY, JSON.stringify([...all]));
+      unfinished = all;
+      try {
+        await carryOut(all);
+        await store.removeItem(TRANSACTION_KEY);
+        unfinished = null;
+      } catch {
+        // Nothing is lost: the transaction is stored.
+      }
+    },
+    async read(keys) {
+      const overlay = [...(unfinished ?? [])].filter(([key]) => keys.includes(key));
+      return new Map([...(await store.multiGet(keys)), ...overlay]);
+    },
+  };
+}

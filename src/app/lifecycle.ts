@@ -1,0 +1,15 @@
+import type { Core } from './core';
+import { send } from './ring/commands';
+import { isOpen } from './ring/session';
+
+/** At launch and on each return to the foreground. */
+export function comeOnScreen(core: Core): Promise<void> {
+  return send(core, 'opened');
+}
+
+/** Every few seconds while on screen: lets time pass for an open session, and retries whatever failed. */
+export async function heartbeat(core: Core): Promise<void> {
+  const { records, hasUnsavedChanges, hasSchedulerFault } = core.store.getState();
+  const isWaiting = isOpen(records.session) || records.ringLog.testAt !== null;
+  if (isWaiting || hasUnsavedChanges || hasSchedulerFault) await core.sync();
+}

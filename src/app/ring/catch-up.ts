@@ -1,0 +1,93 @@
+// Brings the records up to date with what the system did, perhaps while the app was dead.
+import type { Records } from '../../database/records';
+import type { Alarm } from '../../database/schemas';
+import { MINUTE } from '../../utils/time';
+import { timeOfDay } from '../../utils/time-format';
+import { alarmLevel, includedTopics, internalLevelOf } from '../levels/topics';
+import { pickTopic } from '../problems';
+import type { ArmedAlarm, JournalEntry, SchedulerState } from '../scheduler/scheduler';
+import { DEFAULT_SOUND_ID } from '../sounds/catalogue';
+import { applyEvent } from './apply-event';
+import type { RingEvent } from './session';
+
+/** How many acknowledged entries are remembered, in case the system delivers one again. */
+const REMEMBERED_ENTRIES = 100;
+
+/** `isSessionLost`: the stored session could not be read, so the system's follow-up is the only trace of it. */
+export function catchUp(
+  stored: Records,
+  system: SchedulerState,
+  isSessionLost: boolean,
+  now: number,
+): Records {
+  let records = stored;
+  const followUp = system.armed.find(({ payload }) => payload.role === 'followUp');
+
+  const replayed = new Set(records.ringLog.replayedIds);
+  for (const entry of system.journal) {
+    if (replayed.has(entry.id)) continue;
+    replayed.add(entry.id);
+    records = replay(records, entry, system.armed);
+  }
+  if (replayed.size > stored.ringLog.replayedIds.length) {
+    const replayedIds = [...replayed].slice(-(system.journal.length + REMEMBERED_ENTRIES));
+    records = { ...records, ringLog: { ...records.ringLog, replayedIds } };
+  }
+
+  if (isSessionLost && !records.session && followUp && now < (followUp.payload.stopAt ?? 0)) {
+    records = applyEvent(records, alarmRang(records, { ...followUp, at: now }), now);
+  }
+  // Where nothing may ring, time still runs out, so that "Lower level" and "Give up" still come.
+  if (!followUp && system.permission !== 'granted' && now >= (records.session?.nextRingAt ?? Infinity)) {
+    records = applyEvent(records, { type: 'followUpRang' }, now);
+  }
+  const { testAt } = records.ringLog;
+  if (testAt !== null && Math.abs(now - testAt) > MINUTE) records = withoutTest(records);
+
+  return applyEvent(records, { type: 'observed', isSounding: system.ringId !== null }, now);
+}
+
+function replay(records: Records, entry: JournalEntry, armed: ArmedAlarm[]): Records {
+  const { type, at, payload } = entry;
+  if (type !== 'rang') return applyEvent(records, { type }, at);
+  if (payload.role === 'followUp') return applyEvent(records, { type: 'followUpRang' }, at);
+
+  const rung = applyEvent(records, alarmRang(records, entry), at);
+  if (payload.role === 'test') return withoutTest(rung);
+  const alarms = rung.alarms.map((alarm) =>
+    alarm.id === payload.alarmId && isSpent(alarm, at, armed) ? { ...alarm, enabled: false } : alarm,
+  );
+  return { ...rung, alarms };
+}
+
+/** A ring left over from before an edit must not switch off the "once" alarm that took its place. */
+function isSpent(alarm: Alarm, rangAt: number, armed: ArmedAlarm[]): boolean {
+  if (alarm.repeatType !== 'once') return false;
+  const { hour, minute } = timeOfDay(rangAt);
+  const { systemAlarmIds } = alarm;
+  const hasLeftTheSystem = systemAlarmIds.length > 0 && !armed.some(({ id }) => systemAlarmIds.includes(id));
+  return hasLeftTheSystem || (hour === alarm.hour && minute === alarm.minute);
+}
+
+/** The entry's id seeds the session, so replaying it after a kill gives the same problem. */
+function alarmRang(records: Records, { id, at, payload }: Omit<JournalEntry, 'type'>): RingEvent {
+  const { alarmId, label, role } = payload;
+  const { reRingMinutes, solveLimitMinutes, giveUpAfter, logNotation } = records.settings;
+  const soundId = records.alarms.find((alarm) => alarm.id === alarmId)?.soundId ?? DEFAULT_SOUND_ID;
+  const topicId = pickTopic(includedTopics(records), id);
+  return {
+    type: 'alarmRang',
+    alarm: { alarmId, label, soundId, isTest: role === 'test' },
+    opening: {
+      id,
+      topicId,
+      baseLevel: alarmLevel(records, topicId, at),
+      startingInternalLevel: internalLevelOf(records, topicId),
+      rules: { reRingMinutes, solveLimitMinutes, giveUpAfter, logNotation },
+    },
+  };
+}
+
+function withoutTest(records: Records): Records {
+  return { ...records, ringLog: { ...records.ringLog, testAt: null } };
+}

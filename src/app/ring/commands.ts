@@ -1,0 +1,37 @@
+import type { Draft } from '../../database/vocabulary';
+import { checkAnswer } from '../answers';
+import type { Core } from '../core';
+import { recordAttempt } from '../levels/attempts';
+import { applyEvent } from './apply-event';
+import { isOpen } from './session';
+
+type SleeperEvent = 'opened' | 'stopped' | 'lowered' | 'problemFailed' | 'gaveUp';
+
+export function send(core: Core, type: SleeperEvent): Promise<void> {
+  return core.act((records, { now }) => applyEvent(records, { type }, now));
+}
+
+/** `seed` names the problem that was on screen, so that a second tap cannot answer the next one. */
+export function submitAnswer(core: Core, seed: string, input: string): Promise<void> {
+  return core.act((records, context) => {
+    const { session } = records;
+    if (!isOpen(session) || session.problem.seed !== seed) return records;
+    const { problem, rules, isTest, problemShownAt, rangAt } = session;
+    const { verdict } = checkAnswer(input, problem, rules.logNotation);
+    if (verdict !== 'correct' && verdict !== 'wrong') return records;
+
+    const correct = verdict === 'correct';
+    const answered = { ...applyEvent(records, { type: 'answered', correct }, context.now), draft: null };
+    if (isTest) return answered;
+    const shownAt = problemShownAt ?? rangAt;
+    return recordAttempt(answered, { problem, source: 'alarm', correct, input, shownAt }, context);
+  });
+}
+
+export function saveDraft(core: Core, seed: string, { text, cursor }: Draft): Promise<void> {
+  return core.note((records) => ({ ...records, draft: { seed, text, cursor } }));
+}
+
+export function dismissGreeting(core: Core): void {
+  core.store.setState({ greetedSessionId: null });
+}

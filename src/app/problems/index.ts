@@ -1,0 +1,78 @@
+import type { LogNotation, Problem, TopicId, Typeset } from '../../database/vocabulary';
+import { latexPrinter } from '../../utils/expression/latex';
+import { spokenPrinter } from '../../utils/expression/spoken';
+import type { Printer } from '../../utils/expression/statement';
+import { textPrinter } from '../../utils/expression/text';
+import { createRandom } from '../../utils/random';
+import { levelOf, pose, topicOf } from './ladder';
+
+export { MAX_LEVEL, MIN_LEVEL, TOPIC_IDS } from '../../database/vocabulary';
+export type { LogNotation, Problem, TopicId, Typeset } from '../../database/vocabulary';
+
+function typeset(notation: LogNotation, write: (printer: Printer) => string): Typeset {
+  const logName = notation === 'logLog10' ? 'log' : 'ln';
+  return {
+    latex: write(latexPrinter(logName)),
+    text: write(textPrinter(logName)),
+    spoken: write(spokenPrinter(logName)),
+  };
+}
+
+/** The same topic, level and seed always give the same problem. The notation only changes how it is written. */
+export function generateProblem(
+  topicId: TopicId,
+  level: number,
+  seed: string,
+  notation: LogNotation = 'lnLog',
+): Problem {
+  const { statement, answer } = pose(topicId, level, seed);
+  return {
+    seed: String(seed),
+    topicId,
+    level,
+    ...typeset(notation, (printer) => printer.statement(statement)),
+    answerExpr: answer.keypad,
+    answerValue: answer.value,
+    answer: typeset(notation, (printer) => printer.expression(answer.tree)),
+  };
+}
+
+export interface ProblemRequest {
+  topicId: TopicId;
+  level: number;
+  seed: string;
+  notation?: LogNotation;
+  previous?: Problem | null;
+}
+
+/**
+ * A problem to follow `previous`. Its answer differs too, since the answer to a missed problem is on the
+ * screen and could be copied. The problem's own `seed` generates it again.
+ */
+export function drawProblem({ topicId, level, seed, notation, previous }: ProblemRequest): Problem {
+  for (let retry = 0; ; retry++) {
+    const problem = generateProblem(topicId, level, retry === 0 ? seed : `${seed}/${retry}`, notation);
+    if (problem.answerExpr !== previous?.answerExpr) return problem;
+  }
+}
+
+/** Each of `topicIds` is equally likely. */
+export function pickTopic(topicIds: readonly TopicId[], seed: string): TopicId {
+  if (topicIds.length === 0) throw new RangeError('Keep at least one topic.');
+  return createRandom(`topic ${seed}`).pick(topicIds);
+}
+
+export function topicName(topicId: TopicId): string {
+  return topicOf(topicId).name;
+}
+
+/** The skill that the level adds, in one line. */
+export function describeLevel(topicId: TopicId, level: number): string {
+  return levelOf(topicId, level).skill;
+}
+
+/** A small problem by which a student knows the topic. */
+export function topicExample(topicId: TopicId, notation: LogNotation = 'lnLog'): Typeset {
+  const example = topicOf(topicId).example();
+  return typeset(notation, (printer) => printer.statement(example));
+}

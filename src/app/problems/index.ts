@@ -1,22 +1,10 @@
 import type { LogNotation, Problem, TopicId, Typeset } from '../../database/vocabulary';
-import { latexPrinter } from '../../utils/expression/latex';
-import { spokenPrinter } from '../../utils/expression/spoken';
-import type { Printer } from '../../utils/expression/statement';
-import { textPrinter } from '../../utils/expression/text';
 import { createRandom } from '../../utils/random';
 import { levelOf, pose, topicOf } from './ladder';
+import { typeset, writeOut } from './write-out';
 
 export { MAX_LEVEL, MIN_LEVEL, TOPIC_IDS } from '../../database/vocabulary';
 export type { LogNotation, Problem, TopicId, Typeset } from '../../database/vocabulary';
-
-function typeset(notation: LogNotation, write: (printer: Printer) => string): Typeset {
-  const logName = notation === 'logLog10' ? 'log' : 'ln';
-  return {
-    latex: write(latexPrinter(logName)),
-    text: write(textPrinter(logName)),
-    spoken: write(spokenPrinter(logName)),
-  };
-}
 
 /** The same topic, level and seed always give the same problem. The notation only changes how it is written. */
 export function generateProblem(
@@ -26,15 +14,7 @@ export function generateProblem(
   notation: LogNotation = 'lnLog',
 ): Problem {
   const { statement, answer } = pose(topicId, level, seed);
-  return {
-    seed: String(seed),
-    topicId,
-    level,
-    ...typeset(notation, (printer) => printer.statement(statement)),
-    answerExpr: answer.keypad,
-    answerValue: answer.value,
-    answer: typeset(notation, (printer) => printer.expression(answer.tree)),
-  };
+  return { seed: String(seed), topicId, level, ...writeOut(statement, answer, notation) };
 }
 
 export interface ProblemRequest {

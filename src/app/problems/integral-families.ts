@@ -72,7 +72,10 @@ function regionOf(shape: string | Corners, letters: Letters): Region {
 }
 
 /** A region is inequalities with commas between them, or the corners of a triangle. */
-type OverRegion<P> = Drawn<P> & { region: string | ((letters: P) => string | Corners); value: string };
+type OverRegion<P> = Drawn<P> & {
+  region: string | ((letters: NoInfer<P>) => string | Corners);
+  value: string;
+};
 
 function overRegion<P extends Letters>(dimension: 2 | 3, spec: OverRegion<P>): Family {
   return familyOf(spec, (letters) => {

@@ -16,6 +16,8 @@ const RELATIONS = { '≤': '\\le ', '≥': '\\ge ' };
 const BREAK = '\\allowbreak ';
 
 const letter = (name: string): string => GREEK[name] ?? name;
+/** A command needs the space after it only before a letter or a digit. */
+const trimmed = (latex: string): string => latex.replace(/(\\[a-z]+) +(?![\w&]|\\\\)/g, '$1');
 const isRoot = (node: Expression): boolean => node.kind === 'call' && node.name === 'sqrt';
 
 /** Whether the node begins with a function's name, as sin x and sin² x do. */
@@ -154,7 +156,7 @@ export function latexPrinter(logName: LogName): Printer {
   }
 
   return {
-    expression: (node) => print(node, false).trim(),
-    statement: (asked) => statement(asked).trim(),
+    expression: (node) => trimmed(print(node, false)),
+    statement: (asked) => trimmed(statement(asked)),
   };
 }

@@ -143,10 +143,10 @@ export const polar: Topic = {
           value: 'a^3(kβ + c sin(β))/3',
         }),
         iterated({
-          draw: { k: range(1, 6), c: range(-4, 4), a: range(1, 3) },
-          integrand: 'kx^2y + c',
+          draw: { k: range(1, 9), n: [2, 3, 4], a: range(1, 3) },
+          integrand: 'k(x^2 + y^2)^(n/2)',
           limits: { x: ['-a', 'a'], y: ['0', '√(a^2 - x^2)'] },
-          value: '2ka^5/15 + cπa^2/2',
+          value: 'kπa^(n + 2)/(n + 2)',
         }),
       ],
     },

@@ -73,11 +73,11 @@ export const polynomial: Topic = {
           antiderivative: 'ax^3/3 + bx^2/2 + cx',
         }),
         single({
-          draw: { a: range(1, 4), b: signed(5), c: signed(5), p: [-2, -1], q: range(-1, 2) },
+          draw: { a: range(1, 5), b: signed(6), p: range(-3, -1), q: range(-1, 2) },
           when: ({ p, q }) => p < q && p !== -q,
-          integrand: 'ax^3 + bx + c',
+          integrand: 'ax^3 + bx^2',
           x: ['p', 'q'],
-          antiderivative: 'ax^4/4 + bx^2/2 + cx',
+          antiderivative: 'ax^4/4 + bx^3/3',
         }),
       ],
     },
@@ -111,7 +111,7 @@ export const polynomial: Topic = {
           antiderivative: 'cx^5/5 + (m + ac)x^4/4 + (k + am + bc)x^3/3 + (ak + bm)x^2/2 + bkx',
         }),
         single({
-          draw: { a: range(1, 5), n: [5, 7, 9], b: signed(6), c: signed(5), k: signed(5), q: range(1, 3) },
+          draw: { a: range(1, 3), n: [5, 7], b: signed(5), c: signed(4), k: signed(5), q: range(1, 3) },
           integrand: 'ax^n + cx^3 + bx^2 + k',
           x: ['-q', 'q'],
           antiderivative: 'ax^(n + 1)/(n + 1) + cx^4/4 + bx^3/3 + kx',

@@ -1,0 +1,3 @@
+import { sampleProblems } from './sample-problems';
+
+console.log(JSON.stringify(sampleProblems()));

@@ -7,13 +7,15 @@ import {
   REGION_LETTERS,
   type Statement,
 } from './statement';
-import { contains, type Expression, isAtom } from './tree';
+import { childrenOf, contains, type Expression, isAtom } from './tree';
 
 type Call = Extract<Expression, { kind: 'call' }>;
 
 const GREEK: Readonly<Record<string, string>> = { π: '\\pi ', θ: '\\theta ', φ: '\\varphi ', ρ: '\\rho ' };
 const RELATIONS = { '≤': '\\le ', '≥': '\\ge ' };
 const BREAK = '\\allowbreak ';
+/** The number of terms from which a single integral may outgrow a small phone. */
+const LONG_SUM = 4;
 
 const letter = (name: string): string => GREEK[name] ?? name;
 /** A command needs the space after it only before a letter or a digit. */
@@ -47,7 +49,7 @@ export function latexPrinter(logName: LogName): Printer {
   function bracket(node: Expression, small: boolean): string {
     const inside = print(node, small);
     if (!small && hasStackedFraction(node)) return `\\left(${inside}\\right)`;
-    const isTall = contains(node, (each) => isRoot(each) && contains(each, ({ kind }) => kind === 'power'));
+    const isTall = childrenOf(node).some((child) => contains(child, ({ kind }) => kind === 'sum'));
     return isTall ? `\\bigl(${inside}\\bigr)` : `(${inside})`;
   }
 
@@ -57,7 +59,7 @@ export function latexPrinter(logName: LogName): Printer {
 
   function applied(node: Call, exponent: string, closed: boolean): string {
     if (node.name === 'sqrt') return `\\sqrt{${print(node.argument, true)}}`;
-    if (node.name === 'abs') return `\\left|${print(node.argument, true)}\\right|`;
+    if (node.name === 'abs') return `\\bigl|${print(node.argument, true)}\\bigr|`;
     const bare = !closed && takesBareArgument(node);
     const argument = bare ? ` ${print(node.argument, true)}` : bracket(node.argument, true);
     return `\\${node.name === 'ln' ? logName : node.name}${exponent}${argument}`;
@@ -102,20 +104,19 @@ export function latexPrinter(logName: LogName): Printer {
     }
   }
 
-  /** With a place to break between two brackets, and halfway along a long sum. */
+  /** A long one may break before the sign in its middle. The empty group keeps that sign's spacing. */
   function integrand(node: Expression): string {
-    if (node.kind === 'product') {
-      const isSum = (index: number): boolean => node.factors[index]?.kind === 'sum';
-      return factors(node.factors, false)
-        .map((text, index) => (isSum(index) && isSum(index - 1) ? BREAK + text : text))
-        .join('');
+    if (node.kind === 'sum' && node.terms.length >= LONG_SUM && !hasStackedFraction(node)) {
+      const middle = Math.ceil(node.terms.length / 2);
+      const half = (terms: readonly Expression[]): string => print({ kind: 'sum', terms }, false);
+      const sign = node.terms[middle]!.kind === 'negative' ? '' : '+';
+      return `(${half(node.terms.slice(0, middle))}${BREAK}{}${sign}${half(node.terms.slice(middle))})`;
     }
-    if (node.kind !== 'sum' || node.terms.length < 4 || hasStackedFraction(node)) return operand(node, false);
-    const halfway = node.terms[Math.ceil(node.terms.length / 2) - 1];
-    const term = (each: Expression, breaks: boolean): string => operand(each, false) + (breaks ? BREAK : '');
-    const endsFirstHalf = (each: Expression): boolean =>
-      each === halfway || (halfway?.kind === 'negative' && each === halfway.operand);
-    return `(${joinTerms(node.terms, (each) => term(each, endsFirstHalf(each)), '+', '-')})`;
+    if (node.kind === 'product' && node.factors.every((factor) => factor.kind === 'sum')) {
+      const isLong = node.factors.flatMap(childrenOf).length > LONG_SUM;
+      return factors(node.factors, false).join(isLong ? `${BREAK}{}\\cdot ` : '');
+    }
+    return operand(node, false);
   }
 
   function region(shape: Region): string {

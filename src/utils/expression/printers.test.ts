@@ -56,6 +56,16 @@ test('differentials run from the inside out', () => {
   );
 });
 
+test.each([
+  ['x^3 + x^2 - x + 1', '(x^{3}+x^{2}\\allowbreak{}-x+1)'],
+  ['x^3 - x^2 + x + 1', '(x^{3}-x^{2}\\allowbreak{}+x+1)'],
+  ['(x + 2)(x^2 - x + 1)', '(x+2)\\allowbreak{}\\cdot(x^{2}-x+1)'],
+  ['(x + 2)(x - 1)', '(x+2)(x-1)'],
+])('the integrand %s may break only if it is long, and then before a sign', (formula, typeset) => {
+  const statement = { kind: 'iterated', integrand: parse(formula), limits: [limits('x', '0', '1')] };
+  expect(latex.statement(statement)).toBe(`\\int_{0}^{1} ${typeset}\\,dx`);
+});
+
 test('a region has its own line, and may break between conditions', () => {
   const chain = (relation, ...sides) => ({ relation, sides: sides.map((side) => parse(side)) });
   const region = {

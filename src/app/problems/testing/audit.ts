@@ -1,10 +1,11 @@
 import katex from 'katex';
 import { LOG_NOTATIONS, MAX_LEVEL, MIN_LEVEL, TOPIC_IDS, type TopicId } from '../../../database/vocabulary';
 import type { Statement } from '../../../utils/expression/statement';
-import type { Answer } from '../fair-answer';
+import type { Expression } from '../../../utils/expression/tree';
+import { type Answer, SMALLEST_TERM_SHARE } from '../fair-answer';
 import { range } from '../family';
 import { writeOut } from '../write-out';
-import { numberOf } from './numeric';
+import { numberOf, subtrees } from './numeric';
 import { oracle } from './oracle';
 import { readExpression, readStatement } from './read-latex';
 
@@ -48,6 +49,12 @@ export function audit(statement: Statement, answer: Answer): number {
     const error = Math.abs(value / problem.answerValue - 1);
     return error < TOLERANCE ? error : fail(`${name} comes to ${value}, not ${problem.answerValue}`);
   });
+
+  for (const node of subtrees(answer.tree)) {
+    const isNegligible = (term: Expression): boolean =>
+      Math.abs(numberOf(term) / numberOf(node)) < SMALLEST_TERM_SHARE;
+    if (node.kind === 'sum' && node.terms.some(isNegligible)) fail('a displayed term is negligible');
+  }
 
   const forms = written.flatMap((each) => [each, each.answer]);
   for (const latex of new Set(forms.map((form) => form.latex))) {

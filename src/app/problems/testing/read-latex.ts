@@ -4,11 +4,12 @@
 import type { Inequality, Region, Statement } from '../../../utils/expression/statement';
 import type { Expression, FunctionName } from '../../../utils/expression/tree';
 
-const SPACING = /\\allowbreak|\\bigl|\\bigr|\\left(?=\()|\\right(?=\))|\\[,! ]|(?<=\\\\)\[[\d.]+em\]/g;
-const TOKEN = /\\(?:begin|end|text)\{.*?\}(?:\[r\])?|\\(?:left|right)\||\\[a-z]+|\\\\|\d+|\S/g;
+const SPACING =
+  /\\allowbreak(?:\{\})?|\\cdot|\\(?:bigl|bigr|left|right)(?=[()])|\\[,! ]|(?<=\\\\)\[[\d.]+em\]/g;
+const TOKEN = /\\(?:begin|end|text)\{.*?\}(?:\[r\])?|\\big[lr]\||\\[a-z]+|\\\\|\d+|\S/g;
 const GREEK: Record<string, string> = { '\\pi': 'π', '\\theta': 'θ', '\\varphi': 'φ', '\\rho': 'ρ' };
 const NAMED = /^\\(ln|log|sin|cos|tan|sec|arcsin|arctan)$/;
-const STARTS_FACTOR = /^(\d+|[exyzr(]|\\(pi|theta|varphi|rho|sqrt|d?frac|left\|))$/;
+const STARTS_FACTOR = /^(\d+|[exyzr(]|\\(pi|theta|varphi|rho|sqrt|d?frac|bigl\|))$/;
 
 class Reader {
   private readonly tokens: string[];
@@ -59,7 +60,7 @@ class Reader {
     const token = this.take();
     if (/^\d/.test(token)) return { kind: 'integer', value: Number(token) };
     if (token === '(') return this.until(')');
-    if (token === '\\left|') return { kind: 'call', name: 'abs', argument: this.until('\\right|') };
+    if (token === '\\bigl|') return { kind: 'call', name: 'abs', argument: this.until('\\bigr|') };
     if (token === '\\sqrt') return { kind: 'call', name: 'sqrt', argument: this.group() };
     if (token.endsWith('frac')) return { kind: 'quotient', top: this.group(), bottom: this.group() };
     return { kind: 'symbol', name: GREEK[token] ?? token };

@@ -130,6 +130,7 @@ export const byParts: Topic = {
       families: () => [
         single({
           draw: { a: range(0, 8), b: range(-6, 6), q: ['1', '√3'] },
+          when: ({ a, b, q }) => q === '1' || a * b === 0,
           integrand: '(ax + b)arctan(x)',
           x: ['0', 'q'],
           antiderivative: '(a(x^2 + 1)/2 + bx)arctan(x) - ax/2 - b ln(x^2 + 1)/2',

@@ -59,7 +59,7 @@ function withCorner(corners: readonly number[]): (rows: Rows, random: Chooser) =
 const withFractions: Family = (random) => {
   const [p, r] = [random.pick(signed(5)), random.pick(signed(5))];
   const [q, s] = [random.pick(range(2, 4)), random.pick(range(2, 4))];
-  if (!coprime(p, q) || !coprime(r, s)) return null;
+  if (q === s || !coprime(p, q) || !coprime(r, s)) return null;
   const rows = [parse('p/q', { p, q }), parse('r/s', { r, s })].map((entry) => [
     entry,
     integer(random.pick(signed(6))),

@@ -32,7 +32,7 @@ export const polar: Topic = {
         iterated({
           draw: { k: range(1, 6), a: range(1, 5), α: ['π/6', 'π/4', 'π/3'], β: ['π/2', 'π'] },
           integrand: 'kr',
-          limits: { θ: ['α', 'β'], r: ['0', 'a'] },
+          limits: { r: ['0', 'a'], θ: ['α', 'β'] },
           value: 'k(β - α)a^2/2',
         }),
       ],
@@ -137,10 +137,10 @@ export const polar: Topic = {
       skill: 'Read the sector from Cartesian limits',
       families: () => [
         iterated({
-          draw: { k: range(1, 5), c: range(-4, 4), a: range(1, 4), β: ACUTE },
+          draw: { k: range(1, 5), c: range(-4, 4), a: range(1, 4), m: ['1/√3', '1', '√3'] },
           integrand: 'k√(x^2 + y^2) + cx',
-          limits: { y: ['0', '{a sin(β)}'], x: ['{1/tan(β)}y', '√(a^2 - y^2)'] },
-          value: 'a^3(kβ + c sin(β))/3',
+          limits: { y: ['0', '{a sin(arctan(m))}'], x: ['y/m', '√(a^2 - y^2)'] },
+          value: 'a^3(k arctan(m) + c sin(arctan(m)))/3',
         }),
         iterated({
           draw: { k: range(1, 9), n: [2, 3, 4], a: range(1, 3) },
@@ -195,7 +195,7 @@ export const polar: Topic = {
           value: 'ka^2(sin(2β) - 2β cos(2β)) + 4ac(sin(β) - β cos(β))',
         }),
         overArea({
-          draw: { k: range(1, 9), a: range(1, 6), β: ACUTE },
+          draw: { k: range(1, 9), a: [2, 4, 6, 8], β: ACUTE },
           integrand: 'k/(x^2 + y^2)^(3/2)',
           region: 'x^2 + y^2 ≤ a^2, x ≥ {a cos(β)}',
           value: '2k(tan(β) - β)/a',

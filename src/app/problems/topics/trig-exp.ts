@@ -155,7 +155,7 @@ export const trigExp: Topic = {
           antiderivative: 'k(tan(x)^2/2 + ln(cos(x)))',
         }),
         single({
-          draw: { k: range(1, 12), n: [1, 2], β: ['π/4', 'π/3'] },
+          draw: { k: range(1, 12), n: [1, 3], β: ['π/4', 'π/3'] },
           integrand: 'k tan(x)^3sec(x)^n',
           x: ['0', 'β'],
           antiderivative: 'k(sec(x)^(n + 2)/(n + 2) - sec(x)^n/n)',

@@ -1,0 +1,5 @@
+export { checkAnswer, type Judgement } from './check-answer';
+export { EMPTY_DRAFT } from './draft-marks';
+export { draftToInput } from './draft-text';
+export { KEY_IDS, KEYS_IN, type KeyId } from './keys';
+export { limitPassed, pressKey } from './press-key';

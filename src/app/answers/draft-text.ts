@@ -51,7 +51,7 @@ export function printText(tree: Row, style: Style): string {
       case 'power': {
         const base = part.base ? printPart(part.base) : '';
         const shown = part.base && needsBracketsAsBase(part.base) ? `(${base})` : base;
-        return `${shown}${cursorAt(part.exponent.start - 1)}^${box(part.exponent)}`;
+        return `${shown}${part.base ? cursorAt(part.exponent.start - 1) : ''}^${box(part.exponent)}`;
       }
       case 'fraction':
         return `${fractionSide(part.numerator)}/${fractionSide(part.denominator)}`;

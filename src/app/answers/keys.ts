@@ -4,8 +4,10 @@ export interface Key {
   /** What the key shows. */
   face: string;
   spoken: string;
-  /** What a hardware keyboard types or presses for it, in lower case. */
-  typed: string[];
+  /** What can be typed for it on a hardware keyboard, in lower case. */
+  typed?: string[];
+  /** The name of the hardware key that does the same. */
+  pressed?: string;
 }
 
 const digit = (face: string): Key => ({ face, spoken: face, typed: [face] });
@@ -36,10 +38,10 @@ const KEYS = {
   commonLog: { face: 'log', spoken: 'log, base 10 logarithm', typed: ['log'] },
   open: { face: '(', spoken: 'Open bracket', typed: ['(', '[', '{'] },
   close: { face: ')', spoken: 'Close bracket', typed: [')', ']', '}'] },
-  left: { face: '←', spoken: 'Move left', typed: ['arrowleft'] },
-  right: { face: '→', spoken: 'Move right', typed: ['arrowright'] },
-  backspace: { face: '⌫', spoken: 'Backspace', typed: ['backspace'] },
-  clear: { face: 'AC', spoken: 'Clear', typed: ['delete'] },
+  left: { face: '←', spoken: 'Move left', pressed: 'ArrowLeft' },
+  right: { face: '→', spoken: 'Move right', pressed: 'ArrowRight' },
+  backspace: { face: '⌫', spoken: 'Backspace', pressed: 'Backspace' },
+  clear: { face: 'AC', spoken: 'Clear', pressed: 'Escape' },
 } satisfies Record<string, Key>;
 
 export type KeyId = keyof typeof KEYS;
@@ -52,6 +54,6 @@ export const KEYS_IN: Record<LogNotation, Record<KeyId, Key>> = {
   logLog10: {
     ...KEYS,
     naturalLog: { face: 'log', spoken: 'log, natural logarithm', typed: ['log', 'ln'] },
-    commonLog: { face: 'log₁₀', spoken: 'log 10, base 10 logarithm', typed: [] },
+    commonLog: { face: 'log₁₀', spoken: 'log 10, base 10 logarithm' },
   },
 };

@@ -1,0 +1,69 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Text } from '../text';
+import { MIN_TARGET, space } from '../theme';
+import { AnswerField } from './answer-field';
+import { HardwareKeyboard } from './hardware-keyboard';
+import { KEY_INSET, KEY_ROWS, Keypad } from './keypad';
+import { useAnswer, type AnswerOptions } from './use-answer';
+
+export interface AnswerAreaProps extends AnswerOptions {
+  /** Drawn in place of the answer field and the keypad. The draft is kept meanwhile. */
+  cover?: ReactNode;
+}
+
+const MAX_KEY_HEIGHT = 62;
+const KEY_SHARE_OF_SCREEN = 0.072;
+const FIELD_HEIGHT_IN_KEYS = 1.35;
+
+/** Holds the draft, so that a key press redraws nothing above it. */
+export function AnswerArea({ cover, ...options }: AnswerAreaProps): ReactElement {
+  const { notation } = options;
+  const { draft, message, press, submit } = useAnswer(options);
+  const preferred = Math.round(useWindowDimensions().height * KEY_SHARE_OF_SCREEN);
+  const keyHeight = Math.max(MIN_TARGET, Math.min(preferred, MAX_KEY_HEIGHT));
+  const fieldHeight = Math.round(keyHeight * FIELD_HEIGHT_IN_KEYS);
+  const isCovered = !!cover;
+
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <View style={styles.area}>
+      {message && !isCovered && (
+        <Text
+          role="alert"
+          variant="label"
+          color="wrong"
+          centered
+          maxFontSizeMultiplier={1.3}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+      )}
+      <View style={{ minHeight: fieldHeight + KEY_INSET + KEY_ROWS.length * keyHeight }}>
+        {/* Kept mounted under a cover, so that its page is ready for the first key. */}
+        <View aria-hidden={isCovered} style={isCovered && styles.unseen}>
+          <AnswerField draft={draft} notation={notation} height={fieldHeight} isRefused={!!message} />
+        </View>
+        {isCovered ? (
+          cover
+        ) : (
+          <>
+            <Keypad notation={notation} onKey={press} onSubmit={submit} />
+            <HardwareKeyboard notation={notation} onKey={press} onSubmit={submit} />
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { paddingHorizontal: space.xs, paddingBottom: space.xs },
+  message: { paddingBottom: space.xs },
+  unseen: { position: 'absolute', left: 0, right: 0, opacity: 0, pointerEvents: 'none' },
+});

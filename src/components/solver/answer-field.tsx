@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { typesetDraft } from '../../app/answers';
+import type { Draft, LogNotation } from '../../database/vocabulary';
+import { Formula } from '../formula/formula';
+import { outline, space, useColors } from '../theme';
+import { KEY_INSET } from './keypad';
+
+interface Props {
+  draft: Draft;
+  notation: LogNotation;
+  height: number;
+  isRefused: boolean;
+}
+
+/** Not a text input, so the system keyboard has nothing to open for. */
+export function AnswerField({ draft, notation, height, isRefused }: Props): ReactElement {
+  const colors = useColors();
+  const formula = typesetDraft(draft, notation);
+  return (
+    <View
+      style={[
+        styles.field,
+        { height, backgroundColor: colors.smudge, borderColor: isRefused ? colors.wrong : colors.line },
+      ]}
+    >
+      <Formula fill fontSize={26} formula={{ ...formula, spoken: `Your answer: ${formula.spoken}` }} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { ...outline, marginHorizontal: KEY_INSET, marginBottom: KEY_INSET, paddingHorizontal: space.s },
+});

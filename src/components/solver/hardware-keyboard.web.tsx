@@ -1,0 +1,49 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+
+import { readHardwareKey } from '../../app/answers';
+import type { HardwareKeyboardProps } from './hardware-keyboard-props';
+
+/** Screens that are covered stay mounted, and a dialog takes the keys for itself. */
+const isInFront = (anchor: HTMLElement): boolean =>
+  anchor.getClientRects().length > 0 &&
+  !anchor.closest('[aria-hidden="true"], [inert]') &&
+  !document.querySelector('[aria-modal="true"]');
+
+/** Lets a browser's keyboard press the keypad's keys, and Enter submit. */
+export function HardwareKeyboard({ notation, onKey, onSubmit }: HardwareKeyboardProps): ReactElement {
+  const anchor = useRef<HTMLDivElement>(null);
+
+  useEffect(() => {
+    let letters = '';
+    // Enter belongs to a button reached with Tab, but not to one that merely kept focus after a click.
+    let isTabbing = false;
+    const stopTabbing = (): void => {
+      isTabbing = false;
+    };
+
+    const receive = (event: KeyboardEvent): void => {
+      const isShortcut = event.metaKey || (event.ctrlKey && !event.getModifierState('AltGraph'));
+      if (isShortcut || !anchor.current || !isInFront(anchor.current)) return;
+      if (event.key === 'Tab') isTabbing = true;
+      const typing = readHardwareKey(letters, event.key, notation);
+      letters = typing.letters;
+      const submits = event.key === 'Enter' && !isTabbing;
+      if (!typing.key && !submits) return;
+
+      event.preventDefault();
+      event.stopPropagation();
+      stopTabbing();
+      if (typing.key) onKey(typing.key);
+      else if (!event.repeat) onSubmit();
+    };
+
+    window.addEventListener('keydown', receive, true);
+    window.addEventListener('pointerdown', stopTabbing, true);
+    return () => {
+      window.removeEventListener('keydown', receive, true);
+      window.removeEventListener('pointerdown', stopTabbing, true);
+    };
+  }, [notation, onKey, onSubmit]);
+
+  return <div ref={anchor} />;
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { KeyId } from '../../app/answers';
+import { Icon, type IconName } from '../icon';
+import { Text } from '../text';
+import { typeScale, useColors } from '../theme';
+
+const ICONS: Partial<Record<KeyId, IconName>> = {
+  left: 'arrow-left',
+  right: 'arrow-right',
+  backspace: 'delete',
+};
+
+/** A key cannot grow with the text size, so its face grows only as far as the key allows. */
+const MAX_GROWTH = 1.2;
+
+export function KeyFace({ id, face }: { id: KeyId; face: string }): ReactElement {
+  const { chalk } = useColors();
+  const icon = ICONS[id];
+  if (icon) return <Icon name={icon} color="accent" />;
+  const box = [styles.box, { borderColor: chalk }];
+  if (id === 'fraction') {
+    return (
+      <View style={styles.fraction}>
+        <View style={box} />
+        <View style={[styles.bar, { backgroundColor: chalk }]} />
+        <View style={box} />
+      </View>
+    );
+  }
+  if (id === 'power') {
+    return (
+      <View style={styles.power}>
+        <View style={[box, styles.base]} />
+        <View style={[box, { backgroundColor: chalk }]} />
+      </View>
+    );
+  }
+  return (
+    <Text
+      color={id === 'clear' ? 'accent' : 'chalk'}
+      maxFontSizeMultiplier={MAX_GROWTH}
+      numberOfLines={1}
+      style={face.length > 1 ? typeScale.label : styles.sign}
+    >
+      {face}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  sign: { fontSize: 24, lineHeight: 30 },
+  box: { width: 9, height: 9, borderWidth: 1.5, borderRadius: 1 },
+  fraction: { alignItems: 'center', gap: 3 },
+  bar: { width: 20, height: 1.5 },
+  power: { flexDirection: 'row', gap: 2 },
+  base: { width: 13, height: 16, marginTop: 7 },
+});

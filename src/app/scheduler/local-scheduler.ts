@@ -192,7 +192,6 @@ export function createLocalScheduler({ now, newId, play }: Options): LocalSchedu
         armFollowUp(payload, addMinutes(now(), payload.reRingMinutes), payload.stopAt);
       }
       advance();
-      notify();
     },
     setPermission(next) {
       permission = next;

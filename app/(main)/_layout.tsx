@@ -1,0 +1,12 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MainLayout(): ReactElement {
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+    </Stack>
+  );
+}

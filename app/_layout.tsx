@@ -1,0 +1,52 @@
+import { useFonts } from 'expo-font';
+import { Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '../src/components/empty-state';
+import { FONTS } from '../src/components/fonts';
+import { useNavigationTheme } from '../src/components/navigation-theme';
+import { Board } from '../src/components/screen';
+import { useLifecycle } from '../src/hooks/use-lifecycle';
+import { useIsSoleTab } from '../src/hooks/use-sole-tab';
+import { useStage } from '../src/hooks/use-stage';
+
+export default function RootLayout(): ReactElement {
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const isSoleTab = useIsSoleTab();
+  return (
+    <ThemeProvider value={useNavigationTheme()}>
+      <StatusBar style="auto" />
+      {isSoleTab && <Stages canDraw={areFontsLoaded || fontError !== null} />}
+      {isSoleTab === false && (
+        <Board>
+          <EmptyState
+            icon="copy"
+            title="Open in another tab"
+            hint="Use that tab, or close it to go on here."
+          />
+        </Board>
+      )}
+    </ThemeProvider>
+  );
+}
+
+/** Only the current stage's routes exist, so no link, tab or Back leads away from a ringing alarm. */
+function Stages({ canDraw }: { canDraw: boolean }): ReactElement | null {
+  useLifecycle();
+  const stage = useStage();
+  if (stage === 'loading' || !canDraw) return null;
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: 'none', gestureEnabled: false }}>
+      <Stack.Protected guard={stage === 'ringing'}>
+        <Stack.Screen name="ringing" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'storageProblem'}>
+        <Stack.Screen name="storage-problem" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'main' || stage === 'setup'}>
+        <Stack.Screen name="(main)" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

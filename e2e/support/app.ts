@@ -1,0 +1,143 @@
+// Drives the release build as a user would. Tests control only the clock and what is stored before launch.
+import { test as base, expect, type Page } from '@playwright/test';
+
+import { NEW_ALARM } from '../../src/app/alarms/alarm-rules';
+import { nextSession } from '../../src/app/ring/session';
+import { DEFAULT_RECORDS, valuesByKey } from '../../src/database/records';
+import { storedHistory } from '../../src/database/testing/memory-store';
+import { DAY, MINUTE } from '../../src/utils/time';
+import { submitAnswer } from './keypad';
+
+/** A Wednesday, a minute before the usual alarm. */
+export const START = Date.parse('2027-01-06T06:29:00+01:00');
+
+export const PRO = { pro: true, expiresAt: START + 30 * DAY, checkedAt: START };
+
+export const alarmAt = (hour, minute, more = {}) => ({
+  ...NEW_ALARM,
+  id: `alarm-${hour}-${minute}`,
+  hour,
+  minute,
+  enabled: true,
+  systemAlarmIds: [],
+  createdAt: START,
+  ...more,
+});
+
+/** Topics with only this one included. */
+export const onlyTopic = (topicId, internalLevel = 1) =>
+  DEFAULT_RECORDS.topics.map(({ id }) => ({ id, excluded: id !== topicId, internalLevel }));
+
+/** A stored session that is solving this problem. */
+export function sessionWith(problem, more = {}) {
+  const { topicId, level } = problem;
+  const alarm = { alarmId: 'gone', label: '', soundId: 'bells', isTest: false };
+  const opening = {
+    id: 'session',
+    topicId,
+    baseLevel: level,
+    startingInternalLevel: 1,
+    rules: DEFAULT_RECORDS.settings,
+  };
+  const ringing = nextSession(null, { type: 'alarmRang', alarm, opening }, START);
+  return { ...nextSession(ringing, { type: 'stopped' }, START), problem, ...more };
+}
+
+function driveApp(page: Page) {
+  const texts = async () => new Map<string, string>(await page.evaluate(() => Object.entries(localStorage)));
+  const app = {
+    button: (name) => page.getByRole('button', { name, exact: true }),
+    text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
+    press: (name) => app.button(name).click(),
+
+    /**
+     * Launches on a controlled clock. `records` are stored once, over those of a user who has finished
+     * onboarding; null is a fresh install. `texts` are stored as they are.
+     */
+    async open(records: any = {}, { path = '/', at = START, texts: raw = {} } = {}) {
+      const settings = {
+        ...DEFAULT_RECORDS.settings,
+        onboarded: true,
+        levelCheckTakes: 1,
+        ...records?.settings,
+      };
+      const values = records ? [...valuesByKey({ ...DEFAULT_RECORDS, ...records, settings })] : [];
+      const stored = {
+        ...Object.fromEntries(values.map(([key, value]) => [key, JSON.stringify(value)])),
+        ...raw,
+      };
+      await page.clock.install({ time: at });
+      await page.addInitScript(
+        (entries) => {
+          if (window !== window.top) return;
+          if (localStorage.length === 0) entries.forEach(([key, text]) => localStorage.setItem(key, text));
+          const players = ((window as any).players = new Set());
+          const { play } = HTMLMediaElement.prototype;
+          HTMLMediaElement.prototype.play = function () {
+            players.add(this);
+            return play.call(this);
+          };
+        },
+        Object.entries(stored) as [string, string][],
+      );
+      await page.goto(path);
+      await expect(page.getByRole('main').last()).toBeVisible();
+    },
+    /** Moves the clock on, stopping at each minute so that whatever is due happens on time. */
+    async wait(minutes) {
+      for (let left = minutes; left > 0; left--)
+        await page.clock.fastForward(Math.round(Math.min(left, 1) * MINUTE));
+    },
+    /** Moves the clock on in one jump, to a time such as '2027-01-07T06:30+01:00'. */
+    async sleepUntil(time) {
+      await page.clock.fastForward(new Date(time).getTime() - (await page.evaluate(() => Date.now())));
+    },
+
+    stored: async (key) => JSON.parse((await texts()).get(key) ?? 'null'),
+    storedList: async (name) =>
+      [...(await texts())].filter(([key]) => key.startsWith(`${name}/`)).map(([, text]) => JSON.parse(text)),
+    history: async (kind) => storedHistory(await texts()).filter((entry) => entry.kind === kind),
+    session: () => app.stored('session'),
+
+    /** How many sounds the browser is really playing. */
+    soundsPlaying: () =>
+      page.evaluate(
+        () =>
+          [...(window as any).players].filter((player) => !player.paused && player.currentTime > 0).length,
+      ),
+    async expectRinging(ringCount) {
+      await expect(app.text(`Ring ${ringCount}`)).toBeVisible();
+      await expect.poll(app.soundsPlaying).toBe(1);
+    },
+    expectSilence: () => expect.poll(app.soundsPlaying).toBe(0),
+    async answerRightly() {
+      await submitAnswer(page, (await app.session()).problem.answerExpr);
+      await expect(app.text('Good morning')).toBeVisible();
+    },
+    /** No answer is ever 0. */
+    async answerWrongly() {
+      const { seed } = (await app.session()).problem;
+      await submitAnswer(page, '0');
+      await expect.poll(async () => (await app.session()).problem.seed).not.toBe(seed);
+    },
+  };
+  return app;
+}
+
+/** Any test also fails if the page throws, logs an error or asks for anything but its own files. */
+export const test = base.extend<{ app: ReturnType<typeof driveApp>; faults: string[] }>({
+  faults: async ({ page, baseURL }, provide) => {
+    const faults: string[] = [];
+    page.on('pageerror', (error) => faults.push(error.message));
+    page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+    page.on('request', (request) => {
+      const url = request.url().replace(/^blob:/, '');
+      if (!url.startsWith(`${baseURL}/`) && !url.startsWith('data:')) faults.push(`Request to ${url}`);
+    });
+    await provide(faults);
+    expect(faults).toEqual([]);
+  },
+  app: async ({ page, faults: _watched }, provide) => provide(driveApp(page)),
+});
+
+export { expect };

@@ -1,0 +1,62 @@
+import { formatDay, formatTime, timeOfDay } from '../utils/time-format';
+import { dismissDamage, dismissMissed, requestPermission } from './alarms/commands';
+import type { AppState, Core } from './core';
+
+export interface AppNotice {
+  message: string;
+  action?: { label: string; run: (core: Core) => Promise<unknown> };
+}
+
+const RETRY = { label: 'Try again', run: (core: Core) => core.sync() };
+
+const PERMISSION_NOTICES: Partial<Record<AppState['permission'], AppNotice>> = {
+  undetermined: {
+    message: "Alarms can't ring until you allow them",
+    action: { label: 'Allow alarms', run: requestPermission },
+  },
+  denied: {
+    message: "Alarms can't ring—allow in Settings",
+    action: { label: 'Open Settings', run: (core) => core.scheduler.openSettings() },
+  },
+  unavailable: {
+    message: "Alarms can't ring in this build. Install a development build in place of Expo Go.",
+  },
+};
+
+const RECORD_NAMES: Record<string, string> = {
+  alarms: 'an alarm',
+  topics: "a topic's level",
+  templates: 'a training template',
+  sounds: 'an imported sound',
+  settings: 'your settings',
+  entitlement: 'your subscription status',
+  levelCheck: 'a level check',
+};
+
+function describeDamage(keys: string[]): string {
+  const names = new Set(keys.map((key) => RECORD_NAMES[key.split('/')[0] ?? ''] ?? "an alarm's progress"));
+  return `Damaged data was set aside: ${[...names].join(', ')}. Please check it and set it again.`;
+}
+
+/** All that the user should know before trusting the alarms, the gravest first. */
+export function noticesOf(state: AppState, uses24Hours: boolean): AppNotice[] {
+  const { permission, hasSchedulerFault, hasUnsavedChanges, records } = state;
+  const { missedAt } = records.ringLog;
+  const notices = [
+    PERMISSION_NOTICES[permission],
+    hasSchedulerFault && {
+      message: "The system didn't take a change, so an alarm may not ring.",
+      action: RETRY,
+    },
+    hasUnsavedChanges && { message: "Couldn't save your latest progress. Free some space.", action: RETRY },
+    records.damagedKeys.length > 0 && {
+      message: describeDamage(records.damagedKeys),
+      action: { label: 'Dismiss', run: dismissDamage },
+    },
+    missedAt !== null && {
+      message: `Missed alarm: ${formatDay(missedAt)}, ${formatTime(timeOfDay(missedAt), uses24Hours)}`,
+      action: { label: 'Dismiss', run: dismissMissed },
+    },
+  ];
+  return notices.filter((notice) => !!notice);
+}

@@ -1,0 +1,7 @@
+import type { TimeOfDay } from '../../utils/time-format';
+
+export interface TimePickerProps {
+  time: TimeOfDay;
+  uses24Hours: boolean;
+  onChange: (time: TimeOfDay) => void;
+}

@@ -1,0 +1,45 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import type { ReactElement } from 'react';
+import { Platform, Pressable, StyleSheet } from 'react-native';
+
+import { formatTime, timeOfDay } from '../../utils/time-format';
+import { Text } from '../text';
+import { outline, PRESSED_OPACITY, space, useColors } from '../theme';
+import type { TimePickerProps } from './time-picker-props';
+
+/** Wheels in the page on iOS; on Android, the time as a button that opens the system's clock dial. */
+export function TimePicker({ time, uses24Hours, onChange }: TimePickerProps): ReactElement {
+  const colors = useColors();
+  const picker = {
+    mode: 'time',
+    // A day on which no zone changes its clocks, so that every time exists.
+    value: new Date(2025, 0, 15, time.hour, time.minute),
+    onValueChange: (_: unknown, date: Date) => onChange(timeOfDay(date.getTime())),
+  } as const;
+
+  if (Platform.OS === 'ios') {
+    return <DateTimePicker {...picker} display="spinner" textColor={colors.chalk} style={styles.wheels} />;
+  }
+  const shown = formatTime(time, uses24Hours);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Time, ${shown}`}
+      onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: uses24Hours })}
+      style={({ pressed }) => [
+        styles.button,
+        { borderColor: colors.line },
+        pressed && { opacity: PRESSED_OPACITY },
+      ]}
+    >
+      <Text variant="clock" centered>
+        {shown}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  wheels: { alignSelf: 'center' },
+  button: { ...outline, padding: space.m },
+});

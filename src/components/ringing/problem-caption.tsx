@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { topicName } from '../../app/problems';
+import type { Problem } from '../../database/vocabulary';
+import { Text } from '../text';
+
+export function ProblemCaption({ problem }: { problem: Problem }): ReactElement {
+  return (
+    <Text variant="caption" color="faint" centered numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      {topicName(problem.topicId)} · Level {problem.level}
+    </Text>
+  );
+}

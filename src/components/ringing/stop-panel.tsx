@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import type { RingSession } from '../../database/schemas';
+import { formatTime, timeOfDay } from '../../utils/time-format';
+import { Text } from '../text';
+import { outline, PRESSED_OPACITY, space, useColors } from '../theme';
+
+interface Props {
+  session: RingSession;
+  uses24Hours: boolean;
+  onStop: () => void;
+}
+
+/** Stands in for the keypad while the alarm rings or is silenced. */
+export function StopPanel({ session, uses24Hours, onStop }: Props): ReactElement {
+  const colors = useColors();
+  const { label, ringCount, rangAt, nextRingAt } = session;
+  const time = (instant: number): string => formatTime(timeOfDay(instant), uses24Hours);
+  const action = nextRingAt === null ? 'Stop' : 'Solve now';
+  return (
+    <View style={styles.panel}>
+      <View>
+        <Text role="heading" variant="clock" centered>
+          {time(rangAt)}
+        </Text>
+        {label !== '' && (
+          <Text variant="heading" centered numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            {label}
+          </Text>
+        )}
+        <Text color="faint" centered aria-live="polite" maxFontSizeMultiplier={1.3}>
+          {nextRingAt === null ? `Ring ${ringCount}` : `Silenced. Rings again at ${time(nextRingAt)}.`}
+        </Text>
+      </View>
+      <Pressable
+        role="button"
+        aria-label={action}
+        onPress={() => onStop()}
+        style={({ pressed }) => [
+          styles.stop,
+          { backgroundColor: colors.action, borderColor: colors.onAction },
+          pressed && { opacity: PRESSED_OPACITY },
+        ]}
+      >
+        <Text variant="title" color="onAction">
+          {action}
+        </Text>
+      </Pressable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 1, justifyContent: 'flex-end', padding: space.l, gap: space.l },
+  stop: { ...outline, height: 112, alignItems: 'center', justifyContent: 'center' },
+});

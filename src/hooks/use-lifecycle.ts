@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { comeOnScreen, heartbeat } from '../app/lifecycle';
+import { core } from '../app/wiring';
+import { SECOND } from '../utils/time';
+
+const HEARTBEAT = 10 * SECOND;
+
+/** Starts the application, and keeps it in step with the system while it runs. */
+export function useLifecycle(): void {
+  useEffect(() => {
+    // A launch in the background shows nobody the problem.
+    void (AppState.currentState === 'background' ? core.sync() : comeOnScreen(core));
+    const foreground = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && comeOnScreen(core),
+    );
+    const unsubscribe = core.scheduler.subscribe(() => void core.sync());
+    const timer = setInterval(() => heartbeat(core), HEARTBEAT);
+    return () => {
+      foreground.remove();
+      unsubscribe();
+      clearInterval(timer);
+    };
+  }, []);
+}

@@ -1,0 +1,53 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useMemo } from 'react';
+
+import { internalLevelOf } from '../app/levels/topics';
+import { dismissGreeting, saveDraft, send, submitAnswer } from '../app/ring/commands';
+import { core } from '../app/wiring';
+import type { RingSession } from '../database/schemas';
+import type { Draft } from '../database/vocabulary';
+import { useAppState } from './use-app-state';
+
+const controls = {
+  stop: () => send(core, 'stopped'),
+  lowerLevel: () => send(core, 'lowered'),
+  giveUp: () => send(core, 'gaveUp'),
+  replaceProblem: () => send(core, 'problemFailed'),
+  dismissGreeting: () => dismissGreeting(core),
+};
+
+interface Answering {
+  /** Read once a problem, so that typing redraws only the answer field. */
+  initialDraft?: Draft;
+  onDraftChange: (draft: Draft) => void;
+  onSubmit: (input: string) => void;
+}
+
+type RingSessionView = typeof controls & {
+  session: RingSession | null;
+  answering: Answering;
+  internalLevel: number;
+  hasUnsavedChanges: boolean;
+};
+
+/** The session on the Ringing screen, which stays awake for as long as it is shown. */
+export function useRingSession(): RingSessionView {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const session = useAppState(({ records }) => records.session);
+  const seed = session?.problem.seed ?? '';
+  const answering = useMemo((): Answering => {
+    const { draft } = core.store.getState().records;
+    return {
+      initialDraft: draft?.seed === seed ? draft : undefined,
+      onDraftChange: (typed) => saveDraft(core, seed, typed),
+      onSubmit: (input) => submitAnswer(core, seed, input),
+    };
+  }, [seed]);
+  return {
+    ...controls,
+    session,
+    answering,
+    internalLevel: useAppState(({ records }) => internalLevelOf(records, session?.topicId ?? 'polynomial')),
+    hasUnsavedChanges: useAppState((state) => state.hasUnsavedChanges),
+  };
+}

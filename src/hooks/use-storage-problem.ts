@@ -1,0 +1,6 @@
+import { core } from '../app/wiring';
+import { useAppState } from './use-app-state';
+
+export function useStorageProblem(): { isNewerFormat: boolean; retry: () => void } {
+  return { isNewerFormat: useAppState(({ status }) => status === 'newer'), retry: core.sync };
+}

@@ -1,6 +1,6 @@
 import { requireOptionalNativeModule } from 'expo';
 import { randomUUID } from 'expo-crypto';
-// The package's index also starts its push-token registration, which throws in Expo Go on Android.
+// Not the package's index, which also starts its push-token registration.
 import {
   getPermissionsAsync,
   requestPermissionsAsync,

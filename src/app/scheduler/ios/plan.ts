@@ -10,7 +10,7 @@ export const GUARD_COUNT = 6;
 /** Follow-ups armed at a time for an open session, here and by the stop intent. */
 export const FOLLOW_UP_COUNT = 12;
 /** Alarms that overlap mute each other, so a ladder ends this long before the next alarm takes over. */
-const CLEARANCE = 30 * SECOND;
+export const CLEARANCE = 30 * SECOND;
 const MINUTES_A_DAY = 24 * 60;
 
 export interface PlannedSlot extends Omit<Slot, 'id'> {

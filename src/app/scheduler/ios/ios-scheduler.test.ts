@@ -1,0 +1,268 @@
+// What AlarmKit's reported faults must not break. The contract itself is in ../contract.test.ts.
+import { DAY, MINUTE, SECOND } from '../../../utils/time';
+import {
+  followUpsOf,
+  heardAt,
+  instant,
+  instantOf,
+  journalOf,
+  liveInBerlin,
+  once,
+  payloadWith,
+  solve,
+  today,
+  weekly,
+} from '../testing/examples';
+import { createIosPhone } from '../testing/ios-phone';
+import { GUARD_COUNT } from './plan';
+
+const payload = payloadWith({ reRingMinutes: 5 });
+let phone;
+
+liveInBerlin();
+beforeEach(() => {
+  phone = createIosPhone();
+});
+
+async function ringAt0630() {
+  await phone.scheduler.schedule(weekly(6, 30), payload);
+  await phone.advanceTo(today('06:30'));
+}
+
+/** Swipes away each ring as it starts, with the app shut. */
+const swipeUntil = (time) => phone.advanceTo(time, phone.silence);
+const ladder = (day, hour, minute) =>
+  Array.from({ length: GUARD_COUNT + 1 }, (_, step) => minute + step * 5).map(
+    (total) => `${day} 0${hour + Math.floor(total / 60)}:${String(total % 60).padStart(2, '0')}`,
+  );
+
+describe('when the stop intent is skipped', () => {
+  beforeEach(() => {
+    phone.quirks.skipsStopIntent = true;
+  });
+
+  it.each([weekly(6, 30), once(6, 30)])('the follow-ups of a $kind alarm come anyway', async (trigger) => {
+    await phone.scheduler.schedule(trigger, payload);
+    await swipeUntil(today('12:00'));
+    expect(heardAt(phone)).toEqual(ladder('Wed', 6, 30));
+  });
+
+  it('they cross midnight into the next day', async () => {
+    await phone.scheduler.schedule(weekly(23, 57, 6), payload);
+    await swipeUntil('2027-01-10T00:08');
+    expect(heardAt(phone)).toEqual(['Sat 23:57', 'Sun 00:02', 'Sun 00:07']);
+  });
+
+  it('they follow their alarm west, and none rings early', async () => {
+    await phone.scheduler.schedule(weekly(7, 0), payload);
+    await phone.moveToZone('Europe/London');
+    await swipeUntil(today('12:00'));
+    expect(heardAt(phone)).toEqual(ladder('Wed', 7, 0));
+  });
+
+  it('they stay real minutes apart as the clocks go back', async () => {
+    await phone.advanceTo('2027-10-30T22:00');
+    await phone.scheduler.schedule(weekly(2, 57, 0), payload);
+    await swipeUntil('2027-10-31T12:00');
+    expect(phone.rings.map(({ at }) => (at - phone.rings[0].at) / MINUTE)).toEqual([
+      0, 5, 10, 15, 20, 25, 30,
+    ]);
+  });
+
+  it('the app sees a ring that no longer sounds', async () => {
+    await ringAt0630();
+    await phone.silence();
+    await phone.advance(MINUTE);
+    expect(await phone.scheduler.inspect()).toMatchObject({ ringId: null, journal: [{ type: 'rang' }] });
+  });
+
+  it('opening the app tops up follow-ups that have run out', async () => {
+    await phone.scheduler.schedule(weekly(6, 30), payload);
+    await swipeUntil(today('08:01'));
+    expect(await followUpsOf(phone)).toMatchObject([{ trigger: instant(instantOf('08:05')) }]);
+    await swipeUntil(today('08:11'));
+    expect(heardAt(phone).slice(-2)).toEqual(['Wed 08:05', 'Wed 08:10']);
+  });
+
+  it("a solve cancels today's and keeps next week's", async () => {
+    await ringAt0630();
+    await solve(phone);
+    await swipeUntil('2027-01-13T12:00');
+    expect(heardAt(phone)).toEqual(['Wed 06:30', ...ladder('Wed', 6, 30)]);
+  });
+
+  it("next week's follow the zone again once the app has been opened", async () => {
+    await ringAt0630();
+    await solve(phone);
+    await phone.advanceTo(today('07:01'));
+    await phone.scheduler.inspect();
+    await phone.moveToZone('Asia/Tokyo');
+    await swipeUntil('2027-01-13T23:00');
+    expect(heardAt(phone).slice(1)).toEqual(ladder('Wed', 6, 30));
+  });
+
+  it('a solve leaves those of a later alarm', async () => {
+    await phone.scheduler.schedule(weekly(6, 40), { ...payload, alarmId: 'exam' });
+    await ringAt0630();
+    await solve(phone);
+    await swipeUntil(today('12:00'));
+    expect(heardAt(phone)).toEqual(['Wed 06:30', ...ladder('Wed', 6, 40)]);
+  });
+
+  it('no two alarms start together, which would mute both', async () => {
+    await phone.scheduler.schedule(weekly(6, 30), payload);
+    await phone.scheduler.schedule(once(6, 40), { ...payload, alarmId: 'exam' });
+    await swipeUntil(today('12:00'));
+    expect(heardAt(phone)).toEqual(['Wed 06:30', 'Wed 06:35', ...ladder('Wed', 6, 40)]);
+  });
+});
+
+describe('the stop intent', () => {
+  it('never arms a follow-up on top of another alarm', async () => {
+    await phone.scheduler.schedule(weekly(6, 40), { ...payload, alarmId: 'exam' });
+    await phone.scheduler.schedule(weekly(6, 30), payload);
+    await swipeUntil(today('06:46'));
+    expect(heardAt(phone)).toEqual(['Wed 06:30', 'Wed 06:35', 'Wed 06:40', 'Wed 06:45']);
+  });
+
+  it('arms what the plan would, so the next look changes no follow-up', async () => {
+    await phone.scheduler.schedule(once(6, 30), payload);
+    await phone.advanceTo(today('06:30:20'));
+    await phone.stop();
+    const changes = phone.alarmKit.changes;
+    await phone.scheduler.inspect();
+    expect(phone.alarmKit.changes).toBe(changes);
+  });
+
+  it('is not lost when it runs in the middle of a call', async () => {
+    await ringAt0630();
+    await phone.advance(MINUTE);
+    const { commit } = phone.native;
+    phone.native.commit = (...args) => {
+      phone.native.commit = commit;
+      phone.stop();
+      return commit(...args);
+    };
+    await phone.scheduler.inspect();
+    expect(await journalOf(phone)).toEqual(['Wed 06:30 alarm rang', 'Wed 06:31 alarm silenced']);
+    await phone.advanceTo(today('06:37'));
+    expect(heardAt(phone)).toEqual(['Wed 06:30', 'Wed 06:36']);
+  });
+
+  it("proves a ring that today's zone would deny", async () => {
+    await phone.scheduler.schedule(once(6, 30), payload);
+    await phone.advanceTo(today('06:31'));
+    await phone.silence();
+    await phone.moveToZone('Europe/London');
+    expect(await journalOf(phone)).toEqual(['Wed 05:31 alarm rang', 'Wed 05:31 alarm silenced']);
+    expect((await phone.scheduler.inspect()).armed).toMatchObject([{ payload: { role: 'followUp' } }]);
+  });
+});
+
+describe('an alert that starts late', () => {
+  it.each([3, 40])('by %i s is neither cancelled nor counted twice', async (seconds) => {
+    phone.alarmKit.lateness = seconds * SECOND;
+    await phone.scheduler.schedule(once(6, 30), payload);
+    await phone.advanceTo(today('06:30:01'));
+    const { ringId } = await phone.scheduler.inspect();
+    expect(ringId).not.toBeNull();
+    await phone.advanceTo(today('06:30:30'));
+    await phone.scheduler.inspect();
+    await phone.advanceTo(today('06:31'));
+    expect(phone.sound()).not.toBeNull();
+    expect(await phone.scheduler.inspect()).toMatchObject({ ringId, journal: [{ id: ringId }] });
+  });
+
+  it('does not come after a solve', async () => {
+    phone.alarmKit.lateness = 40 * SECOND;
+    await phone.scheduler.schedule(once(6, 30), payload);
+    await phone.advanceTo(today('06:30:30'));
+    await solve(phone);
+    await phone.advance(DAY);
+    expect(heardAt(phone)).toEqual([]);
+  });
+});
+
+it.each([weekly(6, 30), once(6, 30)])('a $kind alert that starts early is counted once', async (trigger) => {
+  phone.alarmKit.lateness = -200;
+  await phone.scheduler.schedule(trigger, payload);
+  await phone.advanceTo(today('06:29:59.900'));
+  await phone.scheduler.inspect();
+  await phone.advance(SECOND);
+  expect(await journalOf(phone)).toEqual(['Wed 06:29:59 alarm rang']);
+});
+
+describe("the system's list", () => {
+  it('is left alone when nothing has changed', async () => {
+    for (const day of [1, 2, 3, 4, 5]) await phone.scheduler.schedule(weekly(6, 30, day), payload);
+    await phone.advance(20 * MINUTE);
+    await phone.scheduler.inspect();
+    expect(phone.alarmKit.changes).toBe(5 * (1 + GUARD_COUNT));
+  });
+
+  it('loses alarms left by an earlier install', async () => {
+    phone.alarmKit.schedule('aaaaaaaa-aaaa-4aaa-8aaa-aaaaaaaaaaaa', weekly(6, 30), payload.sound);
+    await phone.scheduler.inspect();
+    expect(phone.alarmKit.alarms.size).toBe(0);
+  });
+
+  it('gets back what it dropped, with no ring made up for the gap', async () => {
+    await phone.scheduler.schedule(weekly(6, 30), payload);
+    phone.alarmKit.alarms.clear();
+    await phone.advanceTo(today('08:00'));
+    expect(await phone.scheduler.inspect()).toMatchObject({ armed: [{}], journal: [] });
+    await phone.advanceTo('2027-01-13T06:30');
+    expect(heardAt(phone)).toEqual(['Wed 06:30']);
+  });
+
+  it('when full, takes an alarm with fewer guards, and refuses one that it cannot hold', async () => {
+    phone.alarmKit.limit = 2;
+    await phone.scheduler.schedule(weekly(7, 0), payload);
+    await expect(phone.scheduler.schedule(weekly(8, 0), payload)).rejects.toThrow('maximumLimitReached');
+    expect((await phone.scheduler.inspect()).armed).toMatchObject([{ trigger: weekly(7, 0) }]);
+    await phone.advanceTo(today('12:00'));
+    expect(heardAt(phone)).toEqual(['Wed 07:00', 'Wed 07:05']);
+  });
+
+  it('makes a cancel fail if it will not let go, and is asked again', async () => {
+    const id = await phone.scheduler.schedule(weekly(6, 30), payload);
+    const disarm = jest.spyOn(phone.native, 'disarm').mockRejectedValue(new Error('Busy.'));
+    await expect(phone.scheduler.cancel(id)).rejects.toThrow('Busy.');
+    disarm.mockRestore();
+    await phone.scheduler.inspect();
+    expect(phone.alarmKit.alarms.size).toBe(0);
+  });
+});
+
+it('ends a ring that AlarmKit will not stop, and keeps its next week', async () => {
+  phone.alarmKit.refusesToStop = true;
+  await ringAt0630();
+  await solve(phone);
+  expect(phone.sound()).toBeNull();
+  await phone.advanceTo('2027-01-13T06:30');
+  expect(heardAt(phone)).toEqual(['Wed 06:30', 'Wed 06:30']);
+});
+
+it('stops an older alert when a newer one starts', async () => {
+  await ringAt0630();
+  await phone.advanceTo(today('06:35'));
+  expect(phone.alarmKit.alertingIds()).toHaveLength(2);
+  await phone.scheduler.inspect();
+  expect(phone.alarmKit.alertingIds()).toHaveLength(1);
+});
+
+it('rejects while its store cannot be read, and cancels nothing', async () => {
+  await phone.scheduler.schedule(weekly(6, 30), payload);
+  phone.quirks.isStoreUnreadable = true;
+  await expect(phone.scheduler.inspect()).rejects.toThrow();
+  phone.quirks.isStoreUnreadable = false;
+  await phone.advanceTo(today('06:30'));
+  expect(await journalOf(phone)).toEqual(['Wed 06:30 alarm rang']);
+});
+
+it.each(['granted', 'denied'])('asks for alarms, and passes on the answer "%s"', async (answer) => {
+  phone.alarmKit.permission = 'undetermined';
+  phone.quirks.answer = answer;
+  expect((await phone.scheduler.inspect()).permission).toBe('undetermined');
+  expect(await phone.scheduler.requestPermission()).toBe(answer);
+});

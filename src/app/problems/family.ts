@@ -25,6 +25,9 @@ export interface Topic {
   levels: readonly Level[];
 }
 
+export const ACUTE = ['π/6', 'π/4', 'π/3'];
+export const QUARTER_HALF_WHOLE = ['π/2', 'π', '2π'];
+
 /** The whole numbers from `min` to `max`. */
 export function range(min: number, max: number): number[] {
   const values: number[] = [];

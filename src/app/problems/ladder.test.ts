@@ -30,7 +30,7 @@ describe.each(CELLS)('%s level %i', (topicId, level) => {
       .families()
       .map((family) => sample(family, 12));
 
-  test('every family agrees with the oracle, and seldom has to draw again', () => {
+  test('every family satisfies the oracle, KaTeX and the checker, and seldom draws again', () => {
     for (const { problems, share } of samples()) {
       expect(share).toBeGreaterThan(0.1);
       for (const { statement, answer } of problems) audit(statement, answer);

@@ -2,6 +2,7 @@ import katex from 'katex';
 import { LOG_NOTATIONS, MAX_LEVEL, MIN_LEVEL, TOPIC_IDS, type TopicId } from '../../../database/vocabulary';
 import type { Statement } from '../../../utils/expression/statement';
 import type { Expression } from '../../../utils/expression/tree';
+import { checkAnswer } from '../../answers';
 import { type Answer, SMALLEST_TERM_SHARE } from '../fair-answer';
 import { range } from '../family';
 import { writeOut } from '../write-out';
@@ -50,6 +51,10 @@ export function audit(statement: Statement, answer: Answer): number {
     return error < TOLERANCE ? error : fail(`${name} comes to ${value}, not ${problem.answerValue}`);
   });
 
+  for (const notation of LOG_NOTATIONS) {
+    const { verdict } = checkAnswer(problem.answerExpr, problem, notation);
+    if (verdict !== 'correct') fail(`the checker finds its own answer ${verdict}`);
+  }
   for (const node of subtrees(answer.tree)) {
     const isNegligible = (term: Expression): boolean =>
       Math.abs(numberOf(term) / numberOf(node)) < SMALLEST_TERM_SHARE;

@@ -1,4 +1,4 @@
-import { range, signed, type Topic } from '../family';
+import { ACUTE, QUARTER_HALF_WHOLE, range, signed, type Topic } from '../family';
 import { integralOf, iterated, overArea } from '../integral-families';
 
 /** The conditions that cut a disc down to the angles from 0 to β. */
@@ -12,9 +12,6 @@ const sectorOf =
   (disc: string) =>
   ({ β }: { β: string }): string =>
     disc + SECTORS[β];
-
-const ACUTE = ['π/6', 'π/4', 'π/3'];
-const QUARTER_HALF_WHOLE = ['π/2', 'π', '2π'];
 
 export const polar: Topic = {
   name: 'Polar double integrals',

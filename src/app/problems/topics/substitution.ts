@@ -1,7 +1,5 @@
-import { coprime, range, signed, type Topic } from '../family';
+import { ACUTE, coprime, range, signed, type Topic } from '../family';
 import { integralOf, iterated, single } from '../integral-families';
-
-const ACUTE = ['π/6', 'π/4', 'π/3'];
 
 export const substitution: Topic = {
   name: 'Integration by substitution',

@@ -1,7 +1,6 @@
-import { coprime, range, signed, type Topic } from '../family';
+import { ACUTE, coprime, range, signed, type Topic } from '../family';
 import { integralOf, single } from '../integral-families';
 
-const ACUTE = ['π/6', 'π/4', 'π/3'];
 const UP_TO_HALF_TURN = ['π/6', 'π/4', 'π/3', 'π/2', '2π/3', '3π/4', '5π/6', 'π'];
 
 export const trigExp: Topic = {

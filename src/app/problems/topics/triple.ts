@@ -1,11 +1,8 @@
-import { range, signed, type Topic } from '../family';
+import { ACUTE, QUARTER_HALF_WHOLE, range, signed, type Topic } from '../family';
 import { integralOf, iterated, overSolid } from '../integral-families';
 
 /** The inside of the cone at the angle γ from the z-axis. */
 const CONE = 'z ≥ √({1/tan(γ)^2}(x^2 + y^2))';
-
-const ACUTE = ['π/6', 'π/4', 'π/3'];
-const QUARTER_HALF_WHOLE = ['π/2', 'π', '2π'];
 
 export const triple: Topic = {
   name: 'Triple and spherical integrals',

@@ -1,5 +1,5 @@
 import { addMinutes, MINUTE } from '../../utils/time';
-import { nextRingTime } from '../alarms/next-ring';
+import { dueTime } from './due-time';
 import type {
   ArmedAlarm,
   JournalEntry,
@@ -40,12 +40,6 @@ interface Ring {
   payload: Payload;
   stopAt: number;
   endsAt: number;
-}
-
-function dueTime(trigger: Trigger, after: number): number {
-  if (trigger.kind === 'instant') return trigger.at;
-  const days = trigger.kind === 'weekly' ? [trigger.weekday] : [];
-  return nextRingTime({ ...trigger, repeatType: days.length ? 'custom' : 'once', days }, after).getTime();
 }
 
 /** A Scheduler whose list is in memory. It has no timer of its own: its owner calls `advance`. */

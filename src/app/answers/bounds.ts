@@ -114,7 +114,8 @@ const isPinned = (x: Bounds): boolean => Up.sub(x.high, x.low).lt(PINNED) && rea
 /** The numerator and denominator of the fraction that the bounds pin down, if they do. */
 export function fractionIn(x: Bounds): Decimal[] | undefined {
   if (!isPinned(x)) return undefined;
-  const fraction = new Down(x.low).toDecimalPlaces(2 * SERIES_DIGITS).toFraction(MAX_DENOMINATOR);
+  // Not in `Down`: there x−x is −0, on which decimal.js's toFraction never returns.
+  const fraction = new Up(x.low).toDecimalPlaces(2 * SERIES_DIGITS).toFraction(MAX_DENOMINATOR);
   const [numerator, denominator] = fraction as [Decimal, Decimal];
   const fits = Down.mul(x.low, denominator).lte(numerator) && Up.mul(x.high, denominator).gte(numerator);
   return fits ? fraction : undefined;

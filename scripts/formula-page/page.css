@@ -33,14 +33,14 @@ body {
   content: '';
   display: inline-block;
   width: 2px;
-  height: 0.95em;
+  height: 0.9em;
   margin: -0.2em -1px;
-  vertical-align: 0.02em;
+  vertical-align: 0.1em;
   background: var(--cursor);
 }
 .blank {
   display: inline-block;
-  margin: 0 0.12em;
+  margin: 0 0.18em;
   line-height: 0.8;
   border-radius: 0.1em;
   outline: 1px dashed;

@@ -1,4 +1,3 @@
-/* global document, window, ResizeObserver */
 // Runs inside the formula's web view. The app typesets; this page shows the result and fits it.
 
 const sheet = document.getElementById('sheet');

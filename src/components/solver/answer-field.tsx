@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { typesetDraft } from '../../app/answers';
 import type { Draft, LogNotation } from '../../database/vocabulary';
 import { Formula } from '../formula/formula';
+import { Text } from '../text';
 import { outline, space, useColors } from '../theme';
 import { KEY_INSET } from './keypad';
 
@@ -26,10 +27,22 @@ export function AnswerField({ draft, notation, height, isRefused }: Props): Reac
       ]}
     >
       <Formula fill fontSize={26} formula={{ ...formula, spoken: `Your answer: ${formula.spoken}` }} />
+      {draft.text === '' && (
+        <Text aria-hidden variant="caption" color="faint" maxFontSizeMultiplier={1.3} style={styles.hint}>
+          Your answer
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { ...outline, marginHorizontal: KEY_INSET, marginBottom: KEY_INSET, paddingHorizontal: space.s },
+  field: {
+    ...outline,
+    marginHorizontal: KEY_INSET,
+    marginBottom: KEY_INSET,
+    paddingHorizontal: space.s,
+    paddingVertical: 1,
+  },
+  hint: { position: 'absolute', top: space.xs, left: space.s },
 });

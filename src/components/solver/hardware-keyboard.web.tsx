@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 
-import { readHardwareKey } from '../../app/answers';
+import { NOT_TYPING, readHardwareKey } from '../../app/answers';
 import type { HardwareKeyboardProps } from './hardware-keyboard-props';
 
 /** Screens that are covered stay mounted, and a dialog takes the keys for itself. */
@@ -14,7 +14,7 @@ export function HardwareKeyboard({ notation, onKey, onSubmit }: HardwareKeyboard
   const anchor = useRef<HTMLDivElement>(null);
 
   useEffect(() => {
-    let letters = '';
+    let typing = NOT_TYPING;
     // Enter belongs to a button reached with Tab, but not to one that merely kept focus after a click.
     let isTabbing = false;
     const stopTabbing = (): void => {
@@ -25,16 +25,15 @@ export function HardwareKeyboard({ notation, onKey, onSubmit }: HardwareKeyboard
       const isShortcut = event.metaKey || (event.ctrlKey && !event.getModifierState('AltGraph'));
       if (isShortcut || !anchor.current || !isInFront(anchor.current)) return;
       if (event.key === 'Tab') isTabbing = true;
-      const typing = readHardwareKey(letters, event.key, notation);
-      letters = typing.letters;
+      typing = readHardwareKey(typing, event.key, notation);
       const submits = event.key === 'Enter' && !isTabbing;
-      if (!typing.key && !submits) return;
+      if (typing.keys.length === 0 && !submits) return;
 
       event.preventDefault();
       event.stopPropagation();
       stopTabbing();
-      if (typing.key) onKey(typing.key);
-      else if (!event.repeat) onSubmit();
+      typing.keys.forEach((key) => onKey(key));
+      if (submits && !event.repeat) onSubmit();
     };
 
     window.addEventListener('keydown', receive, true);

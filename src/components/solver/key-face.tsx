@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { KeyId } from '../../app/answers';
 import { Icon, type IconName } from '../icon';
 import { Text } from '../text';
-import { typeScale, useColors } from '../theme';
+import { SLAB_FONT, useColors } from '../theme';
 
 const ICONS: Partial<Record<KeyId, IconName>> = {
   left: 'arrow-left',
@@ -42,7 +42,7 @@ export function KeyFace({ id, face }: { id: KeyId; face: string }): ReactElement
       color={id === 'clear' ? 'accent' : 'chalk'}
       maxFontSizeMultiplier={MAX_GROWTH}
       numberOfLines={1}
-      style={face.length > 1 ? typeScale.label : styles.sign}
+      style={face.length > 1 ? styles.word : styles.sign}
     >
       {face}
     </Text>
@@ -50,6 +50,8 @@ export function KeyFace({ id, face }: { id: KeyId; face: string }): ReactElement
 }
 
 const styles = StyleSheet.create({
+  // In the system face, "ln" reads as "In".
+  word: { fontFamily: SLAB_FONT, fontSize: 17 },
   sign: { fontSize: 24, lineHeight: 30 },
   box: { width: 9, height: 9, borderWidth: 1.5, borderRadius: 1 },
   fraction: { alignItems: 'center', gap: 3 },

@@ -42,9 +42,8 @@ export const Keypad = memo(function Keypad({ notation, onKey, onSubmit }: Props)
         <View
           style={[
             styles.cap,
-            /\d/.test(id)
-              ? { backgroundColor: colors.smudge, borderColor: colors.line }
-              : { borderColor: colors.rule },
+            { borderColor: colors.line },
+            /\d/.test(id) && { backgroundColor: colors.smudge },
             pressed && { backgroundColor: colors.rule, borderColor: colors.accent },
           ]}
         >

@@ -95,6 +95,7 @@ test('a wrong answer brings a new problem and an empty field, and no page reload
 test.describe('a hardware keyboard', () => {
   test('types ASCII spellings, and Enter submits although a clicked key has focus', async ({ app, page }) => {
     await app.open({ session: sessionWith(problemWith('(2√3−π)/6', (2 * Math.sqrt(3) - Math.PI) / 6)) });
+    await expect(app.button('Submit')).toBeVisible();
     await page.keyboard.type('(2sqrt(3) - pi)/7');
     await page.keyboard.press('Backspace');
     await app.press('6');
@@ -115,6 +116,7 @@ test.describe('a hardware keyboard', () => {
     page,
   }) => {
     await app.open({ session: sessionWith(ROOT_TWO_THIRDS, { ringCount: 4 }) });
+    await expect(app.button('Submit')).toBeVisible();
     await page.keyboard.type('1');
     await app.press('Give up for today');
     await expect(page.getByRole('dialog')).toBeVisible();

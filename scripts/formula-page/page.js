@@ -1,7 +1,8 @@
 // Runs inside the formula's web view. The app typesets; this page shows the result and fits it.
 
 const sheet = document.getElementById('sheet');
-const FIT_STEPS = 6;
+const FIT_PRECISION = 0.02;
+let room = { width: 0, height: 0 };
 let drawing;
 let fontsLoaded = false;
 let lastReport;
@@ -32,34 +33,40 @@ function joinRuns() {
   }
 }
 
-function fit() {
-  const { width, height } = document.body.getBoundingClientRect();
-  if (!drawing || !fontsLoaded || width === 0) return;
-  const maxHeight = drawing.fill ? height : drawing.maxHeight || Infinity;
-  // Laid out wider and then shrunk, so that a smaller formula also wraps less.
-  const heightAt = (scale) => {
-    sheet.style.width = `${width / scale}px`;
-    return sheet.offsetHeight * scale;
-  };
+/** Laid out wider and then shrunk, so that a smaller formula also wraps less. */
+function heightAt(scale) {
+  sheet.style.width = `${room.width / scale}px`;
+  return sheet.offsetHeight * scale;
+}
 
-  heightAt(1);
-  const widest = Math.max(...[...sheet.querySelectorAll('.piece')].map((piece) => piece.offsetWidth + 1));
-  let scale = Math.min(1, width / Math.max(widest, 1));
-  if (heightAt(scale) > maxHeight) {
-    let tooLarge = scale;
-    scale *= maxHeight / heightAt(scale);
-    for (let step = 0; step < FIT_STEPS && scale > 0; step++) {
-      const middle = (scale + tooLarge) / 2;
-      if (heightAt(middle) > maxHeight) tooLarge = middle;
-      else scale = middle;
-    }
+/** The largest scale at which the formula fits its room, and its height at that scale. */
+function largestFit(maxHeight) {
+  const fullHeight = heightAt(1);
+  const widths = [...sheet.querySelectorAll('.piece')].map((piece) => piece.offsetWidth + 1);
+  // Most formulas cannot wrap or need not, and are spared a second layout.
+  if (widths.length === 1 || widths.reduce((sum, width) => sum + width, 0) <= room.width) {
+    const scale = Math.min(1, room.width / Math.max(1, ...widths), maxHeight / fullHeight);
+    sheet.style.width = `${room.width / scale}px`;
+    return { scale, height: fullHeight * scale };
   }
 
-  const drawnHeight = heightAt(scale);
-  const top = drawing.fill ? (height - drawnHeight) / 2 : 0;
+  let tooLarge = Math.min(1, room.width / Math.max(...widths));
+  let scale = tooLarge * Math.min(1, maxHeight / heightAt(tooLarge));
+  while (tooLarge - scale > FIT_PRECISION) {
+    const middle = (scale + tooLarge) / 2;
+    if (heightAt(middle) > maxHeight) tooLarge = middle;
+    else scale = middle;
+  }
+  return { scale, height: heightAt(scale) };
+}
+
+function fit() {
+  if (!drawing || !fontsLoaded || room.width === 0) return;
+  const { scale, height } = largestFit((drawing.fill ? room.height : drawing.maxHeight) || Infinity);
+  const top = drawing.fill ? (room.height - height) / 2 : 0;
   sheet.style.transform = `translateY(${top}px) scale(${scale})`;
   sheet.style.visibility = 'visible';
-  report({ height: drawing.fill ? 0 : Math.ceil(drawnHeight) });
+  report({ height: drawing.fill ? 0 : Math.ceil(height) });
 }
 
 window.draw = (next) => {
@@ -75,9 +82,14 @@ window.draw = (next) => {
   fit();
 };
 
-new ResizeObserver(fit).observe(document.body);
+function measureRoom() {
+  room = document.body.getBoundingClientRect();
+  fit();
+}
+
+new ResizeObserver(measureRoom).observe(document.body);
 // All fonts first: one that arrived later would blank its symbols and then move them.
 Promise.all([...document.fonts].map((font) => font.load())).then(() => {
   fontsLoaded = true;
-  fit();
+  measureRoom();
 });

@@ -42,13 +42,15 @@ function compare(explicit: string, { answerExpr, answerValue }: Answer, notation
 }
 
 /** No name, and no exponent other than a whole number. */
-const looksRational = (explicit: string): boolean => !/[a-z]|\^\((?!-?\d+\)|-?\(-?\d+\)\))/.test(explicit);
+const looksRational = (explicit: string): boolean =>
+  !/[a-z]|\^(?!-?(?:\d+|\(-?\d+\))(?![\d^]))/.test(explicit);
 
 /** Also true of √4, ln(e) and π÷π. */
 const isRational = (explicit: string): boolean =>
   looksRational(explicit) || fractionIn(bound(explicit)) !== undefined;
 
 function isIrrational(answerExpr: string, notation: LogNotation): boolean {
+  if (/^[\d−/]+$/.test(answerExpr)) return false;
   try {
     return !isRational(makeExplicit(tokenise(foldCharacters(answerExpr), notation)));
   } catch (error) {

@@ -1,13 +1,13 @@
 // mathjs's entry points load its whole library. These files, which it does not export by name, hold
 // only the parser and the nodes that explicit text needs, so package.json pins the exact version.
-import { createTyped } from '../../../node_modules/mathjs/lib/esm/core/function/typed.js';
-import { createConstantNode } from '../../../node_modules/mathjs/lib/esm/expression/node/ConstantNode.js';
-import { createFunctionNode } from '../../../node_modules/mathjs/lib/esm/expression/node/FunctionNode.js';
-import { createNode } from '../../../node_modules/mathjs/lib/esm/expression/node/Node.js';
-import { createOperatorNode } from '../../../node_modules/mathjs/lib/esm/expression/node/OperatorNode.js';
-import { createParenthesisNode } from '../../../node_modules/mathjs/lib/esm/expression/node/ParenthesisNode.js';
-import { createSymbolNode } from '../../../node_modules/mathjs/lib/esm/expression/node/SymbolNode.js';
-import { createParse } from '../../../node_modules/mathjs/lib/esm/expression/parse.js';
+import { createTyped } from '../../../node_modules/mathjs/lib/cjs/core/function/typed.js';
+import { createConstantNode } from '../../../node_modules/mathjs/lib/cjs/expression/node/ConstantNode.js';
+import { createFunctionNode } from '../../../node_modules/mathjs/lib/cjs/expression/node/FunctionNode.js';
+import { createNode } from '../../../node_modules/mathjs/lib/cjs/expression/node/Node.js';
+import { createOperatorNode } from '../../../node_modules/mathjs/lib/cjs/expression/node/OperatorNode.js';
+import { createParenthesisNode } from '../../../node_modules/mathjs/lib/cjs/expression/node/ParenthesisNode.js';
+import { createSymbolNode } from '../../../node_modules/mathjs/lib/cjs/expression/node/SymbolNode.js';
+import { createParse } from '../../../node_modules/mathjs/lib/cjs/expression/parse.js';
 
 /** The numbers that mathjs computes with, under the names that it looks up. */
 export interface Arithmetic<T> {

@@ -16,7 +16,7 @@ const nameOf = (token: FunctionName): string => (token === '√' ? 'root' : 'log
 
 /**
  * Rewrites tokens as text that mathjs can read in one way only: every product has its sign, and
- * every exponent and argument its brackets. Refuses what is malformed or what people read two ways.
+ * every function its brackets. Refuses what is malformed or what people read two ways.
  *
  *   sum     = term { (+ | −) term }
  *   term    = signed { (× | ÷) signed | power }
@@ -25,105 +25,117 @@ const nameOf = (token: FunctionName): string => (token === '√' ? 'root' : 'log
  *   operand = number | π | e | ( sum ) | function { + | − } operand
  */
 export function makeExplicit(tokens: Token[]): string {
-  let at = 0;
-  let depth = 0;
+  const reader = new Reader(tokens);
+  const text = reader.sum();
+  if (reader.next !== undefined) throw new Refusal(UNOPENED);
+  return text;
+}
 
-  function nested(read: () => string): string {
-    if (++depth > MAX_DEPTH) throw new Refusal(TOO_DEEP);
-    const text = read();
-    depth--;
-    return text;
+class Reader {
+  private at = 0;
+  private depth = 0;
+
+  constructor(private readonly tokens: Token[]) {}
+
+  get next(): Token | undefined {
+    return this.tokens[this.at];
   }
 
-  /** Brackets count their own level. */
-  const inner = (read: () => string): string => (isOpener(tokens[at]) ? read() : nested(read));
-
-  function sum(): string {
-    let text = term();
-    while (tokens[at] === '+' || tokens[at] === '−') text += (tokens[at++] === '+' ? '+' : '-') + term();
-    return text;
+  private take(token: Token): boolean {
+    if (this.next !== token) return false;
+    this.at++;
+    return true;
   }
 
-  function term(): string {
-    let text = signed();
+  sum(): string {
+    let text = this.term();
     for (;;) {
-      if (tokens[at] === '×') {
-        at++;
-        text += `*${signed()}`;
-      } else if (tokens[at] === '÷') {
-        at++;
-        text += `/${signed()}`;
-        if (continuesProduct()) throw twoWays('the fraction or its divisor');
-      } else if (continuesProduct()) {
-        text += `*${power()}`;
+      if (this.take('+')) text += `+${this.term()}`;
+      else if (this.take('−')) text += `-${this.term()}`;
+      else return text;
+    }
+  }
+
+  private term(): string {
+    let text = this.sign() + this.power();
+    for (;;) {
+      if (this.take('÷')) {
+        text += `/${this.sign()}${this.power()}`;
+        if (this.continuesProduct()) throw twoWays('the fraction or its divisor');
+      } else if (this.take('×') || this.continuesProduct()) {
+        text += `*${this.sign()}${this.power()}`;
       } else {
         return text;
       }
     }
   }
 
-  function continuesProduct(): boolean {
-    const previous = tokens[at - 1];
-    if (isNumber(tokens[at])) {
+  private continuesProduct(): boolean {
+    if (isNumber(this.next)) {
+      const previous = this.tokens[this.at - 1];
       if (isNumber(previous)) throw new Refusal('Two numbers stand side by side: put + or × between them');
       if (isConstant(previous)) throw new Refusal(`A number follows ${previous}: make it a power, or add ×`);
     }
-    return startsFactor(tokens[at]);
+    return startsFactor(this.next);
   }
 
-  function sign(): string {
+  private sign(): '' | '-' {
     let negative = false;
-    while (tokens[at] === '+' || tokens[at] === '−') if (tokens[at++] === '−') negative = !negative;
-    return negative ? '-' : '';
+    for (;;) {
+      if (this.take('−')) negative = !negative;
+      else if (!this.take('+')) return negative ? '-' : '';
+    }
   }
 
-  function signed(): string {
-    return sign() + power();
+  private power(): string {
+    const base = this.operand();
+    if (!this.take('^')) return base;
+    const minus = this.sign();
+    const bracketed = isOpener(this.next);
+    const exponent = bracketed ? this.power() : this.nested(this.power);
+    if (!bracketed && this.continuesProduct()) throw twoWays('the exponent');
+    // mathjs, too, groups powers to the right and takes a sign into the exponent.
+    return `${base}^${minus}${exponent}`;
   }
 
-  function power(): string {
-    const base = operand();
-    if (tokens[at] !== '^') return base;
-    at++;
-    const minus = sign();
-    const bracketed = isOpener(tokens[at]);
-    const exponent = inner(power);
-    if (!bracketed && continuesProduct()) throw twoWays('the exponent');
-    return `${base}^(${minus}${exponent})`;
-  }
-
-  function operand(): string {
-    const token = tokens[at];
-    if (token === undefined || !startsFactor(token)) throw new Refusal(explainGap(tokens[at - 1], token));
-    at++;
-    if (isFunction(token)) return call(token);
-    if (isOpener(token)) return group(token);
+  private operand(): string {
+    const token = this.next;
+    if (token === undefined || !startsFactor(token)) {
+      throw new Refusal(explainGap(this.tokens[this.at - 1], token));
+    }
+    this.at++;
+    if (isFunction(token)) return this.call(token);
+    if (isOpener(token)) return this.group(token);
     return token === 'π' ? 'pi' : token;
   }
 
-  function group(opener: Token): string {
-    const text = nested(sum);
-    const closer = tokens[at++];
+  private group(opener: Token): string {
+    const text = this.nested(this.sum);
+    const closer = this.tokens[this.at++];
     if (closer === undefined) throw new Refusal('A bracket is not closed');
     if (closer !== CLOSERS[opener]) throw new Refusal(`The brackets ${opener} and ${closer} don’t match`);
     return `(${text})`;
   }
 
-  function call(name: FunctionName): string {
-    const minus = sign();
-    const bracketed = isOpener(tokens[at]);
-    const argument = minus + inner(operand);
-    if (name === '√') return `sqrt(${argument})`;
+  private call(name: FunctionName): string {
+    const minus = this.sign();
+    const bracketed = isOpener(this.next);
+    const operand = bracketed ? this.operand() : this.nested(this.operand);
+    const argument = bracketed && !minus ? operand : `(${minus}${operand})`;
+    if (name === '√') return `sqrt${argument}`;
     // ln2ln3 is a product to every reader. ln2π and ln2^3 are not.
-    if (!bracketed && (tokens[at] === '^' || (continuesProduct() && !isLog(tokens[at])))) {
+    if (!bracketed && (this.next === '^' || (this.continuesProduct() && !isLog(this.next)))) {
       throw twoWays('what the logarithm covers');
     }
-    return name === 'ln' ? `ln(${argument})` : `(ln(${argument})/ln(10))`;
+    return name === 'ln' ? `ln${argument}` : `(ln${argument}/ln(10))`;
   }
 
-  const text = sum();
-  if (at < tokens.length) throw new Refusal(UNOPENED);
-  return text;
+  private nested(read: (this: Reader) => string): string {
+    if (++this.depth > MAX_DEPTH) throw new Refusal(TOO_DEEP);
+    const text = read.call(this);
+    this.depth--;
+    return text;
+  }
 }
 
 const UNOPENED = 'A bracket closes that was never opened';

@@ -8,7 +8,7 @@ export type FunctionName = '√' | 'ln' | 'log₁₀';
 type Sign = (typeof OPERATORS)[number] | (typeof BRACKETS)[number] | 'π' | 'e' | FunctionName;
 export type Token = Sign | `${number}`;
 
-export const isNumber = (token: Token | undefined): token is `${number}` =>
+export const isNumber = (token: string | undefined): token is `${number}` =>
   token !== undefined && token.charAt(0) >= '0' && token.charAt(0) <= '9';
 
 /** Other ways to write a sign, as phones, word processors and ASCII keyboards produce them. */
@@ -31,12 +31,14 @@ for (const [sign, spellings] of Object.entries(SPELLINGS) as [Sign, string[]][])
 }
 
 const PIECE = /\d+|\*\*|pi|sqrt|ln|log(?:[₀-₉]+|_\d+|_\{10\}|_\(10\))?|[\ud800-\udbff][\udc00-\udfff]|\S/g;
+const NEEDS_FOLDING = /[^ -@^a-z−×÷π√]/;
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufe0e\ufe0f\ufeff]/g;
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻';
 const FULL_WIDTH_OFFSET = 0xfee0;
 
 /** Unicode's own folding (NFKC) would turn 2² into 22, so each kind is folded by itself. */
 export function foldCharacters(input: string): string {
+  if (!NEEDS_FOLDING.test(input)) return input;
   return input
     .replace(INVISIBLE, '')
     .replace(/[！-～]/g, (wide) => String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET))
@@ -54,8 +56,8 @@ const lower = (raised: string): string => '0123456789+-'.charAt(SUPERSCRIPTS.ind
 export function tokenise(text: string, notation: LogNotation): Token[] {
   return (text.match(PIECE) ?? []).map((piece) => {
     if (piece === 'log') return notation === 'lnLog' ? 'log₁₀' : 'ln';
-    const token = SIGNS.get(piece) ?? (piece as Token);
-    if (SIGNS.has(piece) || isNumber(token)) return token;
+    const token = isNumber(piece) ? piece : SIGNS.get(piece);
+    if (token) return token;
     throw new Refusal(explain(piece, text));
   });
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { renderToString } from 'katex';
 
 import { checkAnswer, draftToInput, EMPTY_DRAFT, KEY_IDS, pressKey, typesetDraft } from '.';

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { typesetDraft } from '../../app/answers';
@@ -27,14 +27,25 @@ export function AnswerField({ draft, notation, height, isRefused }: Props): Reac
       ]}
     >
       <Formula fill fontSize={26} formula={{ ...formula, spoken: `Your answer: ${formula.spoken}` }} />
-      {draft.text === '' && (
-        <Text aria-hidden variant="caption" color="faint" maxFontSizeMultiplier={1.3} style={styles.hint}>
-          Your answer
-        </Text>
-      )}
+      <Hint isShown={draft.text === ''} />
     </View>
   );
 }
+
+/** Fades instead of unmounting, so that the first key lays nothing out again. */
+const Hint = memo(function Hint({ isShown }: { isShown: boolean }): ReactElement {
+  return (
+    <Text
+      aria-hidden
+      variant="caption"
+      color="faint"
+      maxFontSizeMultiplier={1.3}
+      style={[styles.hint, { opacity: isShown ? 1 : 0 }]}
+    >
+      Your answer
+    </Text>
+  );
+});
 
 const styles = StyleSheet.create({
   field: {

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
 
 import { NOT_TYPING, readHardwareKey } from '../../app/answers';
 import type { HardwareKeyboardProps } from './hardware-keyboard-props';
@@ -13,7 +13,7 @@ const isInFront = (anchor: HTMLElement): boolean =>
 export function HardwareKeyboard({ notation, onKey, onSubmit }: HardwareKeyboardProps): ReactElement {
   const anchor = useRef<HTMLDivElement>(null);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     let typing = NOT_TYPING;
     // Enter belongs to a button reached with Tab, but not to one that merely kept focus after a click.
     let isTabbing = false;

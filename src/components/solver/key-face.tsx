@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { KeyId } from '../../app/answers';
@@ -15,7 +15,7 @@ const ICONS: Partial<Record<KeyId, IconName>> = {
 /** A key cannot grow with the text size, so its face grows only as far as the key allows. */
 const MAX_GROWTH = 1.2;
 
-export function KeyFace({ id, face }: { id: KeyId; face: string }): ReactElement {
+export const KeyFace = memo(function KeyFace({ id, face }: { id: KeyId; face: string }): ReactElement {
   const { chalk } = useColors();
   const icon = ICONS[id];
   if (icon) return <Icon name={icon} color="accent" />;
@@ -47,7 +47,7 @@ export function KeyFace({ id, face }: { id: KeyId; face: string }): ReactElement
       {face}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // In the system face, "ln" reads as "In".

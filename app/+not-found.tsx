@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useStage, type Stage } from '../src/hooks/use-stage';
 
 const FIRST_ROUTES: Partial<Record<Stage, string>> = {
+  setup: '/welcome',
   ringing: '/ringing',
   storageProblem: '/storage-problem',
 };

@@ -44,7 +44,10 @@ function Stages({ canDraw }: { canDraw: boolean }): ReactElement | null {
       <Stack.Protected guard={stage === 'storageProblem'}>
         <Stack.Screen name="storage-problem" />
       </Stack.Protected>
-      <Stack.Protected guard={stage === 'main' || stage === 'setup'}>
+      <Stack.Protected guard={stage === 'setup'}>
+        <Stack.Screen name="welcome" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'main'}>
         <Stack.Screen name="(main)" />
       </Stack.Protected>
     </Stack>

@@ -5,7 +5,7 @@ import { SECOND } from '../../utils/time';
 import type { Context } from '../context';
 import { internalLevelOf } from './topics';
 
-const RISE = 0.25;
+export const RISE = 0.25;
 const FALL = 0.5;
 
 export interface Answered {

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { topicName } from '../../app/problems';
+import { describeChange } from '../../app/levels/describe-change';
 import type { RingSession } from '../../database/schemas';
 import { Button } from '../button';
 import { EmptyState } from '../empty-state';
+import { LevelMeter } from '../levels/level-meter';
 import { Notice } from '../notice';
 import { Screen } from '../screen';
 
@@ -18,7 +19,8 @@ export function GoodMorning({ session, internalLevel, hasUnsavedChanges, onDone 
   return (
     <Screen title="Good morning" footer={<Button kind="primary" label="Done" onPress={onDone} />}>
       {hasUnsavedChanges && <Notice message="The alarm is off, but this answer couldn't be saved." />}
-      <EmptyState icon="sun" title={topicName(session.topicId)} hint={`Level ${Math.floor(internalLevel)}`} />
+      <EmptyState icon="sun" title="Solved" hint={describeChange(session, internalLevel)} />
+      <LevelMeter topicId={session.topicId} internalLevel={internalLevel} />
     </Screen>
   );
 }

@@ -1,0 +1,83 @@
+import type { Records } from '../../database/records';
+import type { LevelCheck } from '../../database/schemas';
+import { MIN_LEVEL, type LogNotation, type Problem, type TopicId } from '../../database/vocabulary';
+import { isPro } from '../billing/entitlement';
+import type { Rule } from '../context';
+import { generateProblem } from '../problems';
+import { recordAttempt, setInternalLevel, type Answered } from './attempts';
+import { planQuestions } from './question-plan';
+import { includedTopics } from './topics';
+
+const FREE_TAKES = 2;
+
+export const isFinished = ({ questions, results }: LevelCheck): boolean => results.length >= questions.length;
+
+export function isRetakeLocked({ settings, entitlement }: Records, now: number): boolean {
+  return settings.levelCheckTakes >= FREE_TAKES && !isPro(entitlement, now);
+}
+
+export function currentProblem(check: LevelCheck, notation: LogNotation): Problem | null {
+  const index = check.results.length;
+  const question = check.questions[index];
+  if (!question) return null;
+  return generateProblem(question.topicId, question.level, `${check.seed}/${index}`, notation);
+}
+
+/** For each topic asked, the highest level answered correctly. */
+export function startingLevels({ questions, results }: LevelCheck): Map<TopicId, number> {
+  const levels = new Map<TopicId, number>();
+  questions.forEach(({ topicId, level }, index) => {
+    levels.set(topicId, Math.max(levels.get(topicId) ?? MIN_LEVEL, results[index] ? level : MIN_LEVEL));
+  });
+  return levels;
+}
+
+/** Leaves a check under way as it is. */
+export const startLevelCheck: Rule = (records, { now, newId }) => {
+  if (records.levelCheck && !isFinished(records.levelCheck)) return records;
+  if (records.settings.onboarded && isRetakeLocked(records, now)) return records;
+  const questions = planQuestions(includedTopics(records));
+  return { ...records, levelCheck: { seed: newId(), questions, results: [] } };
+};
+
+/** Ignores an answer to any problem but the current one. The last answer sets the levels and uses the take. */
+export function answerLevelCheck(answered: Omit<Answered, 'source'>): Rule {
+  return (records, context) => {
+    const { levelCheck: before, settings } = records;
+    if (!before || currentProblem(before, settings.logNotation)?.seed !== answered.problem.seed)
+      return records;
+
+    const levelCheck = { ...before, results: [...before.results, answered.correct] };
+    let next = recordAttempt({ ...records, levelCheck }, { ...answered, source: 'levelCheck' }, context);
+    if (!isFinished(levelCheck)) return next;
+
+    for (const [topicId, level] of startingLevels(levelCheck)) {
+      next = setInternalLevel(next, topicId, level, context.now);
+    }
+    return { ...next, settings: { ...settings, levelCheckTakes: settings.levelCheckTakes + 1 } };
+  };
+}
+
+export const closeSummary: Rule = (records) =>
+  records.levelCheck && isFinished(records.levelCheck) ? { ...records, levelCheck: null } : records;
+
+export const finishOnboarding: Rule = (records) => ({
+  ...records,
+  settings: { ...records.settings, onboarded: true },
+});
+
+/** Keeps the last topic. A check under way keeps its answers, and asks the rest within the new topics. */
+export function setTopicExcluded(topicId: TopicId, excluded: boolean): Rule {
+  return (records) => {
+    const topics = records.topics.map((topic) => (topic.id === topicId ? { ...topic, excluded } : topic));
+    if (topics.every((topic) => topic.excluded)) return records;
+
+    const check = records.levelCheck;
+    if (!check || isFinished(check)) return { ...records, topics };
+    const questions = planQuestions(
+      includedTopics({ topics }),
+      check.questions.slice(0, check.results.length),
+    );
+    return { ...records, topics, levelCheck: { ...check, questions } };
+  };
+}

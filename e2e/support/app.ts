@@ -93,6 +93,13 @@ function driveApp(page: Page) {
       await page.clock.fastForward(new Date(time).getTime() - (await page.evaluate(() => Date.now())));
     },
 
+    fillDisk: () =>
+      page.evaluate(() => {
+        Storage.prototype.setItem = () => {
+          throw new DOMException('Full', 'QuotaExceededError');
+        };
+      }),
+
     stored: async (key) => JSON.parse((await texts()).get(key) ?? 'null'),
     storedList: async (name) =>
       [...(await texts())].filter(([key]) => key.startsWith(`${name}/`)).map(([, text]) => JSON.parse(text)),
@@ -110,6 +117,13 @@ function driveApp(page: Page) {
       await expect.poll(app.soundsPlaying).toBe(1);
     },
     expectSilence: () => expect.poll(app.soundsPlaying).toBe(0),
+    /** Opens the app a minute before an alarm, touches the page so that it may sound, and waits for the ring. */
+    async wakeUp(records = {}) {
+      await app.open({ alarms: [alarmAt(6, 30)], ...records });
+      await page.getByRole('heading', { name: 'Alarms' }).click();
+      await app.wait(1);
+      await app.expectRinging(1);
+    },
     async answerRightly() {
       await submitAnswer(page, (await app.session()).problem.answerExpr);
       await expect(app.text('Good morning')).toBeVisible();

@@ -1,0 +1,39 @@
+import { noticesOf } from './notices';
+import { createPhone } from './testing/phone';
+
+const messages = (phone) => noticesOf(phone.state, true).map(({ message }) => message);
+
+test('a refused permission leads to the system settings, and the notice goes once it is granted', async () => {
+  const phone = await createPhone().launch();
+  const openSettings = jest.spyOn(phone.scheduler, 'openSettings');
+  phone.scheduler.setPermission('denied');
+  await phone.core.sync();
+  expect(messages(phone)).toEqual(["Alarms can't ring—allow in Settings"]);
+  await noticesOf(phone.state, true)[0].action.run(phone.core);
+  expect(openSettings).toHaveBeenCalledTimes(1);
+
+  phone.scheduler.setPermission('granted');
+  await phone.core.sync();
+  expect(messages(phone)).toEqual([]);
+});
+
+test('a permission that was never asked for is asked for from the notice', async () => {
+  const phone = createPhone();
+  phone.scheduler.setPermission('undetermined');
+  await phone.launch();
+  await noticesOf(phone.state, true)[0].action.run(phone.core);
+  expect(phone.state.permission).toBe('granted');
+});
+
+test('a build without the module says that alarms cannot ring', async () => {
+  const phone = createPhone();
+  phone.scheduler.setPermission('unavailable');
+  expect(messages(await phone.launch())).toEqual([expect.stringContaining("can't ring in this build")]);
+});
+
+test('damage is named until it is dismissed', async () => {
+  const phone = await createPhone({ stored: { 'alarms/a': '{"ho', settings: '[]' } }).launch();
+  expect(messages(phone)).toEqual([expect.stringContaining('an alarm, your settings')]);
+  await noticesOf(phone.state, true)[0].action.run(phone.core);
+  expect(messages(phone)).toEqual([]);
+});

@@ -1,0 +1,35 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Text } from 'react-native';
+
+import { ProblemBoundary } from './problem-boundary';
+
+jest.mock('../icon', () => ({ Icon: () => null }));
+
+function Problem({ number, firstGood }) {
+  if (number < firstGood) throw new Error('Cannot draw this.');
+  return <Text>Problem {number}</Text>;
+}
+
+function Session({ firstGood }) {
+  const [number, setNumber] = useState(1);
+  return (
+    <ProblemBoundary seed={String(number)} onReplace={() => setNumber(number + 1)}>
+      <Problem number={number} firstGood={firstGood} />
+    </ProblemBoundary>
+  );
+}
+
+beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
+afterEach(() => jest.restoreAllMocks());
+
+test('a problem that crashes is replaced by another', () => {
+  render(<Session firstGood={2} />);
+  expect(screen.getByText('Problem 2')).toBeTruthy();
+});
+
+test('after repeated crashes the sleeper can still ask for another', () => {
+  render(<Session firstGood={5} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Try another problem' }));
+  expect(screen.getByText('Problem 5')).toBeTruthy();
+});

@@ -3,10 +3,7 @@ const expoPreset = require('jest-expo/jest-preset');
 const [presetExceptions, ...otherIgnores] = expoPreset.transformIgnorePatterns;
 const shared = {
   roots: ['<rootDir>/src', '<rootDir>/modules', '<rootDir>/scripts'],
-  transformIgnorePatterns: [
-    presetExceptions.replace('(?!(', '(?!(gifted-charts-core|mathjs/lib/esm|'),
-    ...otherIgnores,
-  ],
+  transformIgnorePatterns: [presetExceptions.replace('(?!(', '(?!(gifted-charts-core|'), ...otherIgnores],
 };
 
 module.exports = {

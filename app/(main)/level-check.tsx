@@ -1,7 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 
-import { startLevelCheck } from '../../src/app/levels/level-check';
-import { core } from '../../src/app/wiring';
 import { Button } from '../../src/components/button';
 import { EmptyState } from '../../src/components/empty-state';
 import { LevelCheckView } from '../../src/components/levels/level-check-view';
@@ -14,7 +12,7 @@ import { useLevelCheckRetake } from '../../src/hooks/use-level-check-retake';
 
 export default function LevelCheckScreen(): ReactElement {
   const check = useAppState(({ records }) => records.levelCheck);
-  const { isLocked, open } = useLevelCheckRetake();
+  const { isLocked, open, start } = useLevelCheckRetake();
   const { error, run } = useEdit();
   const goBack = useGoBack();
 
@@ -33,7 +31,7 @@ export default function LevelCheckScreen(): ReactElement {
       <Button
         kind="primary"
         label={isLocked ? 'See Pro' : 'Start level check'}
-        onPress={isLocked ? open : () => run(core.edit(startLevelCheck))}
+        onPress={isLocked ? open : () => run(start())}
       />
     </>
   );

@@ -1,6 +1,6 @@
 // Learners of known skill, taken through the app's own rules.
-import { DEFAULT_RECORDS } from '../../../database/records';
-import { TOPIC_IDS } from '../../../database/vocabulary';
+import { DEFAULT_RECORDS, type Records } from '../../../database/records';
+import { TOPIC_IDS, type Problem, type TopicId } from '../../../database/vocabulary';
 import { createRandom } from '../../../utils/random';
 import { pickTopic } from '../../problems';
 import { recordAttempt } from '../attempts';
@@ -20,21 +20,24 @@ const EASE = {
   determinant: 1,
 };
 
+type Learner = ReturnType<typeof createLearner>;
+
 export const context = { now: 0, newId: () => 'id' };
-export const mean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
+export const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
 /** A skill is the level at which two answers in three are right. */
-export function createLearner(seed, { easeWeight = 1 } = {}) {
+export function createLearner(seed: string, { easeWeight = 1 } = {}) {
   const random = createRandom(seed);
-  const between = (min, max) => min + ((max - min) * random.integer(0, 9999)) / 10_000;
+  const between = (min: number, max: number) => min + ((max - min) * random.integer(0, 9999)) / 10_000;
   const ability = between(2, 9);
-  const skillIn = (id) => Math.min(10, Math.max(1, ability + easeWeight * EASE[id] + between(-1, 1)));
-  const skills = Object.fromEntries(TOPIC_IDS.map((id) => [id, skillIn(id)]));
-  const solves = ({ topicId, level }) => between(0, 1) < 2 / (2 + Math.exp(level - skills[topicId]));
+  const skillIn = (id: TopicId) =>
+    Math.min(10, Math.max(1, ability + easeWeight * EASE[id] + between(-1, 1)));
+  const skills = Object.fromEntries(TOPIC_IDS.map((id) => [id, skillIn(id)])) as Record<TopicId, number>;
+  const solves = ({ topicId, level }: Problem) => between(0, 1) < 2 / (2 + Math.exp(level - skills[topicId]));
   return { seed, skills, solves };
 }
 
-export function answerAll(start, solves) {
+export function answerAll(start: Records, solves: Learner['solves']) {
   let records = start;
   for (let problem; (problem = currentProblem(records.levelCheck, 'lnLog'));) {
     records = answerLevelCheck({ problem, correct: solves(problem), input: '', shownAt: 0 })(
@@ -45,7 +48,7 @@ export function answerAll(start, solves) {
   return records;
 }
 
-export function place(learner, topicIds, order?) {
+export function place(learner: Learner, topicIds: readonly TopicId[], order?: readonly TopicId[]) {
   const levelCheck = { seed: learner.seed, questions: planQuestions(topicIds, [], order), results: [] };
   const records = answerAll({ ...DEFAULT_RECORDS, levelCheck }, learner.solves);
   const error = mean(topicIds.map((id) => Math.abs(internalLevelOf(records, id) - learner.skills[id])));
@@ -53,7 +56,12 @@ export function place(learner, topicIds, order?) {
 }
 
 /** Each morning the learner answers until right. A topic has settled once it is within a level of the skill. */
-export function liveMornings(learner, topicIds, start, mornings) {
+export function liveMornings(
+  learner: Learner,
+  topicIds: readonly TopicId[],
+  start: Records,
+  mornings: number,
+) {
   let records = start;
   const settledOn = new Map();
   const settledAnswers = [];
@@ -63,11 +71,11 @@ export function liveMornings(learner, topicIds, start, mornings) {
       if (isNear && !settledOn.has(id)) settledOn.set(id, morning);
     }
     const topicId = pickTopic(topicIds, `${learner.seed} ${morning}`);
-    const problem = { topicId, level: alarmLevel(records, topicId, 0), seed: '' };
+    const problem = { topicId, level: alarmLevel(records, topicId, 0), seed: '' } as Problem;
     for (let correct = false, tries = 0; !correct && tries < 5; tries++) {
       correct = learner.solves(problem);
       if (settledOn.has(topicId)) settledAnswers.push(Number(correct));
-      const answered = { problem, source: 'alarm', correct, input: '', shownAt: 0 };
+      const answered = { problem, source: 'alarm' as const, correct, input: '', shownAt: 0 };
       records = recordAttempt({ ...records, unsavedHistory: [] }, answered, context);
     }
   }

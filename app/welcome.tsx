@@ -1,7 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { startLevelCheck } from '../src/app/levels/level-check';
-import { core } from '../src/app/wiring';
 import { Button } from '../src/components/button';
 import { LevelCheckView } from '../src/components/levels/level-check-view';
 import { PermissionStep } from '../src/components/levels/permission-step';
@@ -9,6 +7,10 @@ import { TopicChecklist } from '../src/components/levels/topic-checklist';
 import { ErrorText } from '../src/components/section';
 import { useAppState } from '../src/hooks/use-app-state';
 import { useEdit } from '../src/hooks/use-edit';
+import { useLevelCheck } from '../src/hooks/use-level-check';
+import { useLevelCheckRetake } from '../src/hooks/use-level-check-retake';
+import { usePermissionStep } from '../src/hooks/use-permission-step';
+import { useTopicChoice } from '../src/hooks/use-topic-choice';
 
 /** The step follows from the stored records, so a restart resumes it. */
 export default function WelcomeScreen(): ReactElement {
@@ -16,12 +18,17 @@ export default function WelcomeScreen(): ReactElement {
   const isPlaced = useAppState(({ records }) => records.settings.levelCheckTakes > 0);
   const [wentBack, setWentBack] = useState(false);
   const { error, run } = useEdit();
+  const checking = useLevelCheck(check);
+  const permission = usePermissionStep();
+  const topics = useTopicChoice();
+  const take = useLevelCheckRetake();
 
-  if (check && !wentBack) return <LevelCheckView check={check} onBack={() => setWentBack(true)} />;
-  if (isPlaced) return <PermissionStep />;
+  if (check && !wentBack)
+    return <LevelCheckView {...checking} check={check} onBack={() => setWentBack(true)} />;
+  if (isPlaced) return <PermissionStep {...permission} />;
 
   const start = async (): Promise<void> => {
-    if (await run(core.edit(startLevelCheck))) setWentBack(false);
+    if (await run(take.start())) setWentBack(false);
   };
   const footer = (
     <>
@@ -29,5 +36,5 @@ export default function WelcomeScreen(): ReactElement {
       <Button kind="primary" label={check ? 'Resume level check' : 'Start level check'} onPress={start} />
     </>
   );
-  return <TopicChecklist title="What have you studied?" footer={footer} />;
+  return <TopicChecklist {...topics} title="What have you studied?" footer={footer} />;
 }

@@ -60,7 +60,7 @@ test('acceptance 4: the volume buttons silence it for the re-ring interval', asy
 
 test('acceptance 5: a correct answer ends the session and is stored', async ({ app, page }) => {
   let seed = 0;
-  const isTheExample = ({ latex }) => /^\\int_\{?0\}?\^\{?1\}? ?2x/.test(latex);
+  const isTheExample = ({ latex }) => latex === String.raw`\int_{0}^{1} 2x\,dx`;
   while (seed < 20_000 && !isTheExample(generateProblem('polynomial', 1, String(seed)))) seed++;
   const problem = generateProblem('polynomial', 1, String(seed));
   expect(isTheExample(problem)).toBe(true);

@@ -8,12 +8,14 @@ import { ErrorText } from '../../src/components/section';
 import { useAppState } from '../../src/hooks/use-app-state';
 import { useEdit } from '../../src/hooks/use-edit';
 import { useGoBack } from '../../src/hooks/use-go-back';
+import { useLevelCheck } from '../../src/hooks/use-level-check';
 import { useLevelCheckRetake } from '../../src/hooks/use-level-check-retake';
 
 export default function LevelCheckScreen(): ReactElement {
   const check = useAppState(({ records }) => records.levelCheck);
   const { isLocked, open, start } = useLevelCheckRetake();
   const { error, run } = useEdit();
+  const checking = useLevelCheck(check);
   const goBack = useGoBack();
 
   const hadCheck = useRef(false);
@@ -22,7 +24,7 @@ export default function LevelCheckScreen(): ReactElement {
     hadCheck.current = check !== null;
   }, [check, goBack]);
 
-  if (check) return <LevelCheckView check={check} onBack={goBack} />;
+  if (check) return <LevelCheckView {...checking} check={check} onBack={goBack} />;
 
   // Reached by a link, or when the start of a retake could not be saved.
   const footer = (

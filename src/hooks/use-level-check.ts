@@ -21,9 +21,9 @@ export interface LevelCheckRun {
   close: () => Promise<boolean>;
 }
 
-export function useLevelCheck(check: LevelCheck): LevelCheckRun {
+export function useLevelCheck(check: LevelCheck | null): LevelCheckRun {
   const notation = useAppState(({ records }) => records.settings.logNotation);
-  const problem = useMemo(() => currentProblem(check, notation), [check, notation]);
+  const problem = useMemo(() => check && currentProblem(check, notation), [check, notation]);
   const { error, run } = useEdit();
   const shownAt = useRef(0);
   const answeredAt = useRef(-Infinity);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createAndroidPhone } from '../../../src/app/scheduler/testing/android-phone';
 import { describeContract } from '../../../src/app/scheduler/testing/contract';

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { setTimeZone } from '../../utils/testing/time-zone';
 import { DAY, MINUTE } from '../../utils/time';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DEFAULT_RECORDS } from '../../database/records';
 import { ATTEMPT_SOURCES, TOPIC_IDS } from '../../database/vocabulary';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MINUTE } from '../../utils/time';
 import { canGiveUp, effectiveLevel, followUpAt, isOpen, nextSession } from './session';

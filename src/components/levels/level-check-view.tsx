@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { startingLevels } from '../../app/levels/level-check';
 import type { LevelCheck } from '../../database/schemas';
-import { useLevelCheck } from '../../hooks/use-level-check';
+import type { LogNotation, Problem } from '../../database/vocabulary';
 import { Button } from '../button';
 import { ProblemCaption } from '../ringing/problem-caption';
 import { Screen } from '../screen';
@@ -15,12 +15,19 @@ import { LevelMeter, Steps } from './level-meter';
 
 interface Props {
   check: LevelCheck;
+  /** Null after the last answer. */
+  problem: Problem | null;
+  notation: LogNotation;
+  error: string | null;
+  submit: (input: string) => void;
+  skip: () => void;
+  close: () => void;
   onBack: () => void;
 }
 
 /** The questions, then the summary. Closing the summary clears the check. */
-export function LevelCheckView({ check, onBack }: Props): ReactElement {
-  const { problem, notation, error, submit, skip, close } = useLevelCheck(check);
+export function LevelCheckView(props: Props): ReactElement {
+  const { check, problem, notation, error, submit, skip, close, onBack } = props;
   const { questions, results } = check;
 
   if (!problem) {

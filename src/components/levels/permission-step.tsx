@@ -1,24 +1,20 @@
 import type { ReactElement } from 'react';
 
-import { finishOnboarding } from '../../app/levels/level-check';
-import { core } from '../../app/wiring';
-import { useEdit } from '../../hooks/use-edit';
 import { Button } from '../button';
 import { EmptyState } from '../empty-state';
 import { Screen } from '../screen';
 import { ErrorText } from '../section';
 
-export function PermissionStep(): ReactElement {
-  const { error, run } = useEdit();
-  const ask = async (): Promise<void> => {
-    // Any outcome leads on: the Alarm List says so if the permission is missing.
-    await Promise.allSettled([core.scheduler.requestPermission()]);
-    await run(core.edit(finishOnboarding));
-  };
+interface Props {
+  error: string | null;
+  onAsk: () => void;
+}
+
+export function PermissionStep({ error, onAsk }: Props): ReactElement {
   const footer = (
     <>
       <ErrorText message={error} />
-      <Button kind="primary" label="Allow alarms" onPress={ask} />
+      <Button kind="primary" label="Allow alarms" onPress={onAsk} />
     </>
   );
   return (

@@ -1,12 +1,7 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { setTopicExcluded } from '../../app/levels/level-check';
-import { includedTopics } from '../../app/levels/topics';
-import { TOPIC_IDS, topicExample, topicName, type TopicId } from '../../app/problems';
-import { core } from '../../app/wiring';
-import { useAppState } from '../../hooks/use-app-state';
-import { useEdit } from '../../hooks/use-edit';
+import { TOPIC_IDS, topicExample, topicName, type LogNotation, type TopicId } from '../../app/problems';
 import { Formula } from '../formula/formula';
 import { Row } from '../row';
 import { Screen } from '../screen';
@@ -17,21 +12,21 @@ interface Props {
   title: string;
   onBack?: () => void;
   footer?: ReactNode;
+  included: readonly TopicId[];
+  notation: LogNotation;
+  message: string | null;
+  onToggle: (id: TopicId) => void;
 }
 
-export function TopicChecklist({ title, onBack, footer }: Props): ReactElement {
-  const included = includedTopics({ topics: useAppState(({ records }) => records.topics) });
-  const notation = useAppState(({ records }) => records.settings.logNotation);
-  const [triedLast, setTriedLast] = useState(false);
-  const { error, run } = useEdit();
-
-  const toggle = (id: TopicId): void => {
-    const isLast = included.length === 1 && included.includes(id);
-    setTriedLast(isLast);
-    if (!isLast) void run(core.edit(setTopicExcluded(id, included.includes(id))));
-  };
-
-  const message = triedLast ? 'Keep at least one topic' : error;
+export function TopicChecklist({
+  title,
+  onBack,
+  footer,
+  included,
+  notation,
+  message,
+  onToggle,
+}: Props): ReactElement {
   const below = (message || footer) && (
     <>
       <ErrorText message={message} />
@@ -48,7 +43,7 @@ export function TopicChecklist({ title, onBack, footer }: Props): ReactElement {
             role="checkbox"
             label={topicName(id)}
             checked={included.includes(id)}
-            onPress={() => toggle(id)}
+            onPress={() => onToggle(id)}
           >
             <Formula formula={topicExample(id, notation)} fontSize={15} align="left" />
           </Row>

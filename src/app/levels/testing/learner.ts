@@ -39,7 +39,7 @@ export function createLearner(seed: string, { easeWeight = 1 } = {}) {
 
 export function answerAll(start: Records, solves: Learner['solves']) {
   let records = start;
-  for (let problem; (problem = currentProblem(records.levelCheck, 'lnLog'));) {
+  for (let problem; (problem = currentProblem(records.levelCheck!, 'lnLog'));) {
     records = answerLevelCheck({ problem, correct: solves(problem), input: '', shownAt: 0 })(
       records,
       context,

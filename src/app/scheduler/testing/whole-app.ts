@@ -1,5 +1,5 @@
 // The real application on a fake phone, through random mornings.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createMemoryStore } from '../../../database/testing/memory-store';
 import { MINUTE, SECOND } from '../../../utils/time';

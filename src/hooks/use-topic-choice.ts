@@ -1,0 +1,31 @@
+import { useState } from 'react';
+
+import { setTopicExcluded } from '../app/levels/level-check';
+import { includedTopics } from '../app/levels/topics';
+import { core } from '../app/wiring';
+import type { LogNotation, TopicId } from '../database/vocabulary';
+import { useAppState } from './use-app-state';
+import { useEdit } from './use-edit';
+
+interface TopicChoice {
+  included: readonly TopicId[];
+  notation: LogNotation;
+  message: string | null;
+  onToggle: (id: TopicId) => void;
+}
+
+export function useTopicChoice(): TopicChoice {
+  const included = includedTopics({ topics: useAppState(({ records }) => records.topics) });
+  const [triedLast, setTriedLast] = useState(false);
+  const { error, run } = useEdit();
+  return {
+    included,
+    notation: useAppState(({ records }) => records.settings.logNotation),
+    message: triedLast ? 'Keep at least one topic' : error,
+    onToggle(id) {
+      const isLast = included.length === 1 && included.includes(id);
+      setTriedLast(isLast);
+      if (!isLast) void run(core.edit(setTopicExcluded(id, included.includes(id))));
+    },
+  };
+}

@@ -2,6 +2,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { deviceStore } from '../database/device-store';
+import { createLocalBilling } from './billing/local-billing';
 import { createCore } from './core';
 import { createSystemScheduler } from './scheduler/system-scheduler';
 
@@ -10,4 +11,9 @@ export const core = createCore({
   scheduler: createSystemScheduler(),
   now: () => Date.now(),
   newId: randomUUID,
+});
+
+export const billing = createLocalBilling({
+  now: core.now,
+  stored: () => core.store.getState().records.entitlement,
 });

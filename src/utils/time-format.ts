@@ -46,3 +46,8 @@ export function formatCountdown(milliseconds: number): string {
   const seconds = Math.max(0, Math.ceil(milliseconds / SECOND));
   return `${Math.floor(seconds / 60)}:${pad(seconds % 60)}`;
 }
+
+/** "6 Jan 2027". */
+export function formatDate(instant: number): string {
+  return dayjs(instant).format('D MMM YYYY');
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '../../../src/components/empty-state';
+import { Notice } from '../../../src/components/notice';
+import { Locked } from '../../../src/components/pro/locked';
+import { StatsCharts } from '../../../src/components/pro/stats-charts';
+import { Screen } from '../../../src/components/screen';
+import { usePro } from '../../../src/hooks/use-pro';
+import { useStats } from '../../../src/hooks/use-stats';
+
+export default function StatsScreen(): ReactElement {
+  const { isPro, onUnlock } = usePro();
+  const stats = useStats(isPro);
+  if (!isPro) return <Locked title="Stats" onUnlock={onUnlock} />;
+  return (
+    <Screen title="Stats" inTab>
+      {stats === 'loading' && <EmptyState icon="clock" title="Reading your history…" />}
+      {stats === 'failed' && <Notice message="Your history couldn't be read. Open Stats again to retry." />}
+      {typeof stats === 'object' && (
+        <>
+          {stats.damagedLines > 0 && <Notice message={`Damaged records left out: ${stats.damagedLines}`} />}
+          {Object.keys(stats.accuracy).length > 0 ? (
+            <StatsCharts summary={stats} />
+          ) : (
+            <EmptyState icon="trending-up" title="Solve a problem to see stats" />
+          )}
+        </>
+      )}
+    </Screen>
+  );
+}

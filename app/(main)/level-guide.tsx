@@ -1,0 +1,24 @@
+import { useState, type ReactElement } from 'react';
+
+import type { TopicId } from '../../src/app/problems';
+import { LevelSamples } from '../../src/components/pro/level-samples';
+import { Locked } from '../../src/components/pro/locked';
+import { TopicPicker } from '../../src/components/pro/pickers';
+import { Screen } from '../../src/components/screen';
+import { useGoBack } from '../../src/hooks/use-go-back';
+import { usePro } from '../../src/hooks/use-pro';
+import { useSettings } from '../../src/hooks/use-settings';
+
+export default function LevelGuideScreen(): ReactElement {
+  const { isPro, onUnlock } = usePro();
+  const { logNotation } = useSettings().settings;
+  const [topicId, setTopicId] = useState<TopicId>('polynomial');
+  const header = { title: 'Level Guide', onBack: useGoBack() };
+  if (!isPro) return <Locked {...header} onUnlock={onUnlock} />;
+  return (
+    <Screen {...header}>
+      <TopicPicker topicId={topicId} onChange={setTopicId} />
+      <LevelSamples topicId={topicId} notation={logNotation} />
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import { generateProblem, topicName } from '../src/app/problems';
+import { expect, PRO, START, test } from './support/app';
+import { submitAnswer } from './support/keypad';
+
+test('acceptance 9: a second retake opens the Paywall, which returns after a purchase', async ({
+  app,
+  page,
+}) => {
+  await app.open({ settings: { levelCheckTakes: 2 } }, { path: '/settings' });
+  await app.press('Retake level check, Pro');
+  await expect(page.getByText('No money is charged')).toBeVisible();
+  await app.press('Restore');
+  await expect(app.text('There is no subscription to restore.')).toBeVisible();
+  await app.press('Buy Yearly');
+  await app.press('Retake level check');
+  await expect(app.text('1 of 8')).toBeVisible();
+});
+
+test('acceptance 10: a saved template loads the same values', async ({ app, page }) => {
+  await app.open({ entitlement: PRO }, { path: '/training' });
+  const polar = page.getByRole('radio', { name: topicName('polar') });
+  await polar.click();
+  for (let step = 0; step < 5; step++)
+    await app.press('Increase Level').then(() => app.press('Increase Count'));
+  await page.getByLabel('Template name').fill(' Morning ');
+  await app.press('Save as template');
+  await expect(app.text('Morning')).toBeVisible();
+  await page.reload();
+  await app.press('Morning, Level 6, count 10');
+  await expect(polar).toBeChecked();
+  await expect(page.getByRole('group', { name: 'Level' })).toContainText('6');
+  await expect(page.getByRole('group', { name: 'Count' })).toContainText('10');
+  await app.press('Delete Morning');
+  await expect(app.text('Morning')).toHaveCount(0);
+});
+
+test('acceptance 11: Stats draws its charts offline', async ({ app, page, context }) => {
+  const common = { topicId: 'polar', at: START };
+  const attempt = {
+    ...common,
+    kind: 'attempt',
+    id: 'a',
+    level: 2,
+    seed: '',
+    source: 'alarm',
+    correct: true,
+    input: '1',
+    secondsTaken: 9,
+  };
+  const lines = [attempt, { ...common, kind: 'snapshot', internalLevel: 2.25 }].map((entry) =>
+    JSON.stringify(entry),
+  );
+  await app.open({ entitlement: PRO }, { texts: { 'recent-history': lines.join('\n') } });
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await page.getByRole('tab', { name: 'Stats' }).click();
+  await expect(page.getByRole('img', { name: 'Level 2: 1 of 1' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'to 2.25' }).locator('svg').first()).toBeAttached();
+});
+
+test('acceptance 12: switching the notation relabels the keys and makes log natural', async ({
+  app,
+  page,
+}) => {
+  await app.open({ entitlement: PRO }, { path: '/settings' });
+  await page.getByRole('radio', { name: 'log / log₁₀' }).click();
+  await expect(page.getByRole('radio', { name: 'log / log₁₀' })).toBeChecked();
+  await page.addInitScript(() => (crypto.randomUUID = () => 'a-b-c-d-e'));
+  await page.goto('/free-practice');
+  await app.press('Start');
+  await expect(page.getByRole('button', { name: /logarithm/ })).toHaveText(['log', 'log₁₀']);
+  await page.keyboard.type(`log(e)*(${generateProblem('polynomial', 1, 'a-b-c-d-e').answerExpr})`);
+  await app.press('Submit');
+  await expect(app.text('Correct')).toBeVisible();
+});
+
+test('a training run ends on its score, and moves no level', async ({ app, page }) => {
+  await app.open({ entitlement: PRO }, { path: '/training' });
+  await app.press('Start');
+  for (let count = 0; count < 5; count++) await submitAnswer(page, '0').then(() => app.press('Next'));
+  await expect(app.text('0 of 5 right')).toBeVisible();
+  expect(await app.history('attempt')).toHaveLength(5);
+  expect(await app.history('snapshot')).toEqual([]);
+});
+
+test('links to Pro screens are gated once the subscription has lapsed', async ({ app, page }) => {
+  await app.open({ entitlement: { ...PRO, expiresAt: START - 1 } });
+  for (const path of ['/stats', '/training', '/free-practice', '/level-guide']) {
+    await page.goto(path);
+    await expect(app.button('See Pro')).toBeVisible();
+  }
+});

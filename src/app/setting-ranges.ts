@@ -1,0 +1,1 @@
+export { MAX_LEVEL, RANGES } from '../database/vocabulary';

@@ -1,0 +1,39 @@
+import type { Database } from '../../database/database';
+import type { HistoryPage } from '../../database/history-pages';
+import { summarySchema, type Summary } from '../../database/summary-schema';
+
+const MAX_POINTS = 60;
+
+/** Drops the inner point whose neighbours are closest in time, so that what stays is evenly spread. */
+function thin(points: { at: number }[]): void {
+  const spans = points.slice(2).map(({ at }, index) => at - (points[index]?.at ?? 0));
+  points.splice(spans.indexOf(Math.min(...spans)) + 1, 1);
+}
+
+function addPage(summary: Summary, { entries, damagedLines }: HistoryPage): void {
+  summary.damagedLines += damagedLines;
+  for (const entry of entries) {
+    if (entry.kind === 'attempt') {
+      const tally = (summary.accuracy[entry.level] ??= { right: 0, asked: 0 });
+      tally.asked++;
+      tally.right += Number(entry.correct);
+    } else {
+      const points = (summary.levels[entry.topicId] ??= []);
+      if (points.push({ at: entry.at, internalLevel: entry.internalLevel }) > MAX_POINTS) thin(points);
+    }
+  }
+}
+
+/** Reads only the pages sealed since the last call. */
+export async function summariseHistory(database: Database): Promise<Summary> {
+  const empty: Summary = { sealedPages: 0, damagedLines: 0, accuracy: {}, levels: {} };
+  const summary = (await database.readCache('stats', summarySchema)) ?? empty;
+  while (summary.sealedPages < database.sealedPageCount()) {
+    addPage(summary, await database.readSealedPage(summary.sealedPages++));
+  }
+  const openPage = database.readOpenPage();
+  // Without the cache the next call is only slower.
+  await database.writeCache('stats', summary).catch(() => {});
+  addPage(summary, openPage);
+  return summary;
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import {
+  describeLevel,
+  generateProblem,
+  MAX_LEVEL,
+  type LogNotation,
+  type TopicId,
+} from '../../app/problems';
+import { Formula } from '../formula/formula';
+import { Section } from '../section';
+import { Text } from '../text';
+
+const LEVELS = Array.from({ length: MAX_LEVEL }, (_, index) => index + 1);
+
+export function LevelSamples({
+  topicId,
+  notation,
+}: {
+  topicId: TopicId;
+  notation: LogNotation;
+}): ReactElement[] {
+  return LEVELS.map((level) => (
+    <Section key={level} title={`Level ${level}`}>
+      <Text color="faint">{describeLevel(topicId, level)}</Text>
+      <Formula formula={generateProblem(topicId, level, 'guide', notation)} fontSize={19} align="left" />
+    </Section>
+  ));
+}

@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { BarChart, LineChart } from 'react-native-gifted-charts';
+
+import { MAX_LEVEL, TOPIC_IDS } from '../../app/problems';
+import type { Summary } from '../../database/summary-schema';
+import { formatDate } from '../../utils/time-format';
+import { Section } from '../section';
+import { Text } from '../text';
+import { MAX_WIDTH, space, useColors } from '../theme';
+import { TopicPicker } from './pickers';
+
+const AXIS_WIDTH = 36;
+const INSET = 8;
+
+export function StatsCharts({ summary }: { summary: Summary }): ReactElement {
+  const colors = useColors();
+  const [topicId, setTopicId] = useState(TOPIC_IDS.find((id) => summary.levels[id]) ?? TOPIC_IDS[0]);
+  const width = Math.min(useWindowDimensions().width, MAX_WIDTH) - 2 * space.l - AXIS_WIDTH - INSET;
+  const text = { color: colors.faint, fontSize: 12 };
+  const axes = {
+    width,
+    height: 150,
+    noOfSections: 5,
+    disableScroll: true,
+    initialSpacing: INSET,
+    endSpacing: 0,
+    yAxisLabelWidth: AXIS_WIDTH,
+  };
+  const inks = {
+    yAxisTextStyle: text,
+    xAxisLabelTextStyle: text,
+    xAxisColor: colors.line,
+    yAxisColor: colors.line,
+    rulesColor: colors.rule,
+  };
+
+  const points = summary.levels[topicId] ?? [];
+  const [first, last] = [points[0], points.at(-1)];
+  const trend =
+    first &&
+    last &&
+    `From ${first.internalLevel} on ${formatDate(first.at)} to ${last.internalLevel} on ${formatDate(last.at)}`;
+  const bars = Array.from({ length: MAX_LEVEL }, (_, index) => {
+    const { right, asked } = summary.accuracy[index + 1] ?? { right: 0, asked: 0 };
+    return {
+      label: String(index + 1),
+      value: asked && (100 * right) / asked,
+      spoken: `Level ${index + 1}: ${right} of ${asked}`,
+    };
+  });
+  const slot = (width - INSET) / MAX_LEVEL;
+  return (
+    <>
+      <Section title="Accuracy at each level, %">
+        <View accessible role="img" aria-label={bars.map(({ spoken }) => spoken).join('. ')}>
+          <BarChart
+            {...axes}
+            {...inks}
+            data={bars}
+            maxValue={100}
+            barWidth={slot * 0.7}
+            spacing={slot * 0.3}
+            frontColor={colors.accent}
+            disablePress
+          />
+        </View>
+      </Section>
+      <Section title="Level over time">
+        {trend && (
+          <View accessible role="img" aria-label={trend}>
+            <LineChart
+              key={topicId}
+              {...axes}
+              {...inks}
+              data={points.map(({ internalLevel }) => ({ value: internalLevel }))}
+              maxValue={MAX_LEVEL}
+              spacing={(width - 2 * INSET) / Math.max(1, points.length - 1)}
+              color={colors.accent}
+              dataPointsColor={colors.accent}
+              hideDataPoints={points.length > 20}
+            />
+          </View>
+        )}
+        <Text color="faint">{trend ?? 'This level has not moved yet.'}</Text>
+        <TopicPicker topicId={topicId} onChange={setTopicId} />
+      </Section>
+    </>
+  );
+}

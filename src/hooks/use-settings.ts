@@ -1,0 +1,20 @@
+import { core } from '../app/wiring';
+import type { Settings } from '../database/schemas';
+import { useAppState } from './use-app-state';
+import { useEdit } from './use-edit';
+
+interface SettingsView {
+  settings: Settings;
+  error: string | null;
+  change: (values: Partial<Settings>) => void;
+}
+
+export function useSettings(): SettingsView {
+  const { error, run } = useEdit();
+  return {
+    settings: useAppState(({ records }) => records.settings),
+    error,
+    change: (values) =>
+      run(core.edit((records) => ({ ...records, settings: { ...records.settings, ...values } }))),
+  };
+}

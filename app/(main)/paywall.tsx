@@ -32,7 +32,8 @@ export default function PaywallScreen(): ReactElement {
   return (
     <Screen title="Pro" onBack={goBack} footer={footer}>
       <Text>
-        Practice, training, the Level Guide, stats, a fixed level, and unlimited retakes of the level check.
+        Practice, training, the Level Guide, stats, your own alarm sounds, a fixed level, and unlimited
+        retakes of the level check.
       </Text>
       <Text color="faint">This version is not connected to a store. No money is charged.</Text>
     </Screen>

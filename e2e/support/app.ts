@@ -143,7 +143,11 @@ export const test = base.extend<{ app: ReturnType<typeof driveApp>; faults: stri
   faults: async ({ page, baseURL }, provide) => {
     const faults: string[] = [];
     page.on('pageerror', (error) => faults.push(error.message));
-    page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+    page.on('console', (message) => {
+      // The browser itself fetches the tab's icon on each navigation, even offline.
+      if (message.type() === 'error' && !message.location().url.endsWith('/favicon.ico'))
+        faults.push(message.text());
+    });
     page.on('request', (request) => {
       const url = request.url().replace(/^blob:/, '');
       if (!url.startsWith(`${baseURL}/`) && !url.startsWith('data:')) faults.push(`Request to ${url}`);

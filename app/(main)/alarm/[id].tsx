@@ -22,6 +22,7 @@ export default function AlarmEditScreen(): ReactElement {
   const { form, isNew, isChanged, isDone, errors, saveError, wait, change, save, remove } = useAlarmForm(id);
   const guard = useLeaveGuard(isChanged && !isDone);
   const preview = useSoundPreview();
+  const sounds = useSounds((soundId) => change({ soundId }));
   const goBack = useGoBack();
   useEffect(() => {
     if (isDone) goBack();
@@ -53,7 +54,7 @@ export default function AlarmEditScreen(): ReactElement {
         onChange={(label) => change({ label })}
       />
       <SoundPicker
-        sounds={useSounds()}
+        {...sounds}
         selectedId={form.soundId}
         playingId={preview.playingId}
         onSelect={(soundId) => change({ soundId })}

@@ -1,6 +1,7 @@
 import { Asset } from 'expo-asset';
 
 import type { RingSound } from '../scheduler/scheduler';
+import { soundFiles } from './sound-files';
 
 const FILES = {
   bells: require('../../../assets/sounds/bells.wav') as number,
@@ -9,8 +10,10 @@ const FILES = {
   siren: require('../../../assets/sounds/siren.wav') as number,
 };
 
-/** An address that a player can open. */
-export async function soundUri({ name }: RingSound): Promise<string> {
+/** An address that a player can open: the default's, if an imported file is gone. */
+export async function soundUri({ kind, name }: RingSound): Promise<string> {
+  const imported = kind === 'custom' && (await soundFiles.uriOf(name).catch(() => null));
+  if (imported) return imported;
   const asset = await Asset.fromModule(FILES[name as keyof typeof FILES] ?? FILES.bells).downloadAsync();
   return asset.localUri ?? asset.uri;
 }

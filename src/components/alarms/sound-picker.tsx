@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
+import { DEFAULT_SOUND_ID } from '../../app/sounds/catalogue';
 import type { Sound } from '../../database/schemas';
 import { Button } from '../button';
 import { Row } from '../row';
@@ -10,20 +11,27 @@ interface Props {
   sounds: Sound[];
   selectedId: string;
   playingId: string | null;
+  isLocked: boolean;
+  isImporting: boolean;
+  error: string | null;
+  onChooseFile: () => void;
   onSelect: (id: string) => void;
   onPreview: (id: string) => void;
 }
 
-export function SoundPicker({ sounds, selectedId, playingId, onSelect, onPreview }: Props): ReactElement {
+export function SoundPicker(props: Props): ReactElement {
+  const { sounds, selectedId, playingId, isLocked, isImporting, error, onChooseFile, onSelect, onPreview } =
+    props;
+  const ringingId = sounds.some(({ id }) => id === selectedId) ? selectedId : DEFAULT_SOUND_ID;
   return (
-    <Section title="Sound">
+    <Section title="Sound" error={error}>
       <View>
         {sounds.map(({ id, name }) => (
           <Row
             key={id}
             role="radio"
             label={name}
-            checked={id === selectedId}
+            checked={id === ringingId}
             onPress={() => onSelect(id)}
             trailing={
               <Button
@@ -36,6 +44,12 @@ export function SoundPicker({ sounds, selectedId, playingId, onSelect, onPreview
             }
           />
         ))}
+        <Row
+          label={isImporting ? 'Reading the file…' : 'Choose file…'}
+          detail={Platform.OS === 'ios' ? 'An iPhone plays only the first 29 seconds.' : undefined}
+          icon={isLocked ? 'lock' : 'folder'}
+          onPress={onChooseFile}
+        />
       </View>
     </Section>
   );

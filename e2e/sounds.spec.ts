@@ -1,0 +1,50 @@
+import { WaveFile } from 'wavefile';
+
+import { expect, PRO, test } from './support/app';
+
+function wav(seconds) {
+  const file = new WaveFile();
+  file.fromScratch(1, 4000, '8', new Uint8Array(4000 * seconds).fill(128));
+  return Buffer.from(file.toBuffer());
+}
+
+async function choose(app, page, name, buffer) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.press('Choose file…')]);
+  await chooser.setFiles({ name, mimeType: 'audio/wav', buffer });
+}
+
+const ringingSeconds = (page) =>
+  page.evaluate(() => [...(window as any).players].find((player) => !player.paused).duration);
+
+for (const [outcome, seconds] of [
+  ['rings after a restart', 3],
+  ['gives way to the default once its file is gone', 24],
+] as const) {
+  test(`an imported sound ${outcome}`, async ({ app, page }) => {
+    await app.open({ entitlement: PRO }, { path: '/alarm/new' });
+    await choose(app, page, 'Утро 朝 v1.2.WAV', wav(3));
+    await expect(page.getByRole('radio', { name: 'Утро 朝 v1.2', exact: true })).toBeChecked();
+    await app.press('Save');
+    await expect(app.button('Add alarm')).toBeVisible();
+    if (seconds === 24) await page.evaluate(() => caches.delete('sounds'));
+    await page.reload();
+    await page.getByRole('heading', { name: 'Alarms' }).click();
+    await app.sleepUntil('2027-01-06T07:00:01+01:00');
+    await app.expectRinging(1);
+    expect(await ringingSeconds(page)).toBe(seconds);
+  });
+}
+
+for (const [kind, contents] of Object.entries({
+  empty: () => Buffer.alloc(0),
+  text: () => Buffer.from('Not a sound.'),
+  'too long': () => wav(1801),
+})) {
+  test(`a sound file that is ${kind} is refused and leaves nothing behind`, async ({ app, page }) => {
+    await app.open({ entitlement: PRO }, { path: '/alarm/new' });
+    await choose(app, page, 'song.wav', contents());
+    await expect(app.text("This file can't be used")).toBeVisible();
+    expect(await app.storedList('sounds')).toEqual([]);
+    expect(await page.evaluate(async () => (await (await caches.open('sounds')).keys()).length)).toBe(0);
+  });
+}

@@ -90,3 +90,28 @@ test('links to Pro screens are gated once the subscription has lapsed', async ({
     await expect(app.button('See Pro')).toBeVisible();
   }
 });
+
+test('with no attempts Stats says so, and the Level Guide shows a sample of each level', async ({
+  app,
+  page,
+}) => {
+  await app.open({ entitlement: PRO }, { path: '/stats' });
+  await expect(app.text('Solve a problem to see stats')).toBeVisible();
+  await page.getByRole('tab', { name: 'Practice' }).click();
+  await page.getByRole('button', { name: 'Level Guide' }).click();
+  await page.getByRole('radio', { name: topicName('determinant') }).click();
+  await expect(page.getByRole('img', { name: 'determinant' })).toHaveCount(10);
+});
+
+test('ringing settings stay within their ranges and are stored', async ({ app }) => {
+  await app.open(
+    { entitlement: PRO, settings: { reRingMinutes: 14, giveUpAfter: 2 } },
+    { path: '/settings' },
+  );
+  await app.press('Increase Fixed level');
+  for (const button of ['Increase Re-ring interval', 'Decrease Re-rings before give-up']) {
+    await app.press(button);
+    await expect(app.button(button)).toBeDisabled();
+  }
+  expect(await app.stored('settings')).toMatchObject({ reRingMinutes: 15, giveUpAfter: 1, fixedLevel: 1 });
+});

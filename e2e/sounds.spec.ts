@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { WaveFile } from 'wavefile';
 
 import { expect, PRO, test } from './support/app';
@@ -10,7 +12,7 @@ function wav(seconds) {
 
 async function choose(app, page, name, buffer) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.press('Choose file…')]);
-  await chooser.setFiles({ name, mimeType: 'audio/wav', buffer });
+  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer });
 }
 
 const ringingSeconds = (page) =>
@@ -46,5 +48,16 @@ for (const [kind, contents] of Object.entries({
     await expect(app.text("This file can't be used")).toBeVisible();
     expect(await app.storedList('sounds')).toEqual([]);
     expect(await page.evaluate(async () => (await (await caches.open('sounds')).keys()).length)).toBe(0);
+  });
+}
+
+for (const extension of ['mp3', 'm4a']) {
+  test(`an ${extension} file is imported and can be previewed`, async ({ app, page }) => {
+    await app.open({ entitlement: PRO }, { path: '/alarm/new' });
+    await choose(app, page, `My Song.${extension.toUpperCase()}`, readFileSync(`fixtures/tone.${extension}`));
+    await app.press('Preview My Song');
+    const heardSeconds = () => page.evaluate(() => [...(window as any).players].at(-1)?.currentTime ?? 0);
+    await expect.poll(heardSeconds).toBeGreaterThan(0.5);
+    expect(await page.evaluate(() => [...(window as any).players].at(-1).duration)).toBeLessThan(2);
   });
 }

@@ -65,3 +65,10 @@ test('a changed setting reaches an alarm that is already armed', async () => {
   await phone.change('settings', { reRingMinutes: 2 });
   expect(await phone.armed()).toMatchObject([{ payload: { reRingMinutes: 2 } }]);
 });
+
+test('buying a month never shortens a year', async () => {
+  const { phone, billing } = await setUp();
+  await buy(phone.core, billing, 'yearly');
+  await buy(phone.core, billing, 'monthly');
+  expect(phone.records.entitlement.expiresAt).toBe(phone.now() + 365 * DAY);
+});

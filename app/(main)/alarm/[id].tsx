@@ -17,6 +17,8 @@ import { useLeaveGuard } from '../../../src/hooks/use-leave-guard';
 import { useSoundPreview } from '../../../src/hooks/use-sound-preview';
 import { useSounds } from '../../../src/hooks/use-sounds';
 
+const DOUBLE_TAP_MS = 300;
+
 export default function AlarmEditScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { form, isNew, isChanged, isDone, errors, saveError, wait, change, save, remove } = useAlarmForm(id);
@@ -25,7 +27,10 @@ export default function AlarmEditScreen(): ReactElement {
   const sounds = useSounds((soundId) => change({ soundId }));
   const goBack = useGoBack();
   useEffect(() => {
-    if (isDone) goBack();
+    if (!isDone) return;
+    // The tab bar appears where Save was, and must not catch the second tap of a double tap.
+    const timer = setTimeout(goBack, DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
   }, [isDone, goBack]);
 
   return (

@@ -11,15 +11,14 @@ export interface Failures {
   stuck: unknown[];
 }
 
-/** Cancelling a slot would cut its ring short, or prevent one that is merely late. */
-function soundingSlotIds({ ring, alerting, alarms, spent, seenUntil }: Ledger): string[] {
+/** The slots of rings that have come due, and that the plan therefore no longer names. */
+function ringSlotIds({ ring, alerting, alarms, spent, seenUntil }: Ledger, held: string[]): string[] {
   const session = alarms.find(isFollowUp)?.payload;
-  const mayStillStart =
-    ring?.isAwaited &&
-    spent.includes(ring.slotId) &&
-    session &&
-    seenUntil < addMinutes(ring.at, session.ringMinutes);
-  return mayStillStart ? [...alerting, ring.slotId] : alerting;
+  if (!ring || !session || !spent.includes(ring.slotId)) return alerting;
+  const mayStartLate = ring.isAwaited && seenUntil < addMinutes(ring.at, session.ringMinutes);
+  // The stop intent can run a moment after its alarm has vanished, and needs the slot.
+  const mayBeStopped = !held.includes(ring.slotId);
+  return mayStartLate || mayBeStopped ? [...alerting, ring.slotId] : alerting;
 }
 
 /** Changes only the differences, because wholesale rescheduling makes AlarmKit misfire. The new comes first. */
@@ -32,7 +31,7 @@ export async function applyPlan(
   const failures: Failures = { refused: new Map(), stuck: [] };
   const waiting = snapshot.slots.filter(({ id }) => snapshot.held.includes(id) && !ledger.spent.includes(id));
   const idsByKey = new Map(waiting.map((slot) => [slotKey(slot), slot.id]));
-  const kept = new Set(soundingSlotIds(ledger));
+  const kept = new Set(ringSlotIds(ledger, snapshot.held));
 
   for (const { neededBy, ...slot } of planSlots(ledger.alarms, ledger.seenUntil)) {
     const key = slotKey(slot);

@@ -149,6 +149,17 @@ describe('the stop intent', () => {
     expect(heardAt(phone)).toEqual(['Wed 06:30', 'Wed 06:36']);
   });
 
+  it('is not lost when the app looks just before it runs', async () => {
+    await phone.scheduler.schedule(once(6, 30), payload);
+    await phone.advanceTo(today('06:31'));
+    const [slotId] = phone.alarmKit.alertingIds();
+    phone.alarmKit.endAlert(slotId);
+    await phone.scheduler.inspect();
+    phone.runStopIntent(slotId);
+    await phone.advanceTo(today('06:37'));
+    expect(heardAt(phone)).toEqual(['Wed 06:30', 'Wed 06:36']);
+  });
+
   it("proves a ring that today's zone would deny", async () => {
     await phone.scheduler.schedule(once(6, 30), payload);
     await phone.advanceTo(today('06:31'));
@@ -241,6 +252,12 @@ it('ends a ring that AlarmKit will not stop, and keeps its next week', async () 
   expect(phone.sound()).toBeNull();
   await phone.advanceTo('2027-01-13T06:30');
   expect(heardAt(phone)).toEqual(['Wed 06:30', 'Wed 06:30']);
+});
+
+it('takes a label that was cut through an emoji', async () => {
+  const cut = { ...payload, label: '😴😴'.slice(0, 3) };
+  await phone.scheduler.schedule(once(6, 30), cut);
+  expect((await phone.scheduler.inspect()).armed).toMatchObject([{ payload: cut }]);
 });
 
 it('stops an older alert when a newer one starts', async () => {

@@ -30,7 +30,8 @@ export function slotKey({ group, trigger, payload }: PlannedSlot): string {
 }
 
 function slotPayload({ stopAt, ...payload }: Payload): SlotPayload {
-  return payload;
+  // Swift refuses half of a surrogate pair, which is what a cut through an emoji leaves.
+  return { ...payload, label: payload.label.replace(/[\uD800-\uDFFF]/gu, '') };
 }
 
 function later(trigger: Trigger, minutes: number): Trigger {

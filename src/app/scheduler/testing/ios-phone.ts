@@ -75,7 +75,11 @@ function createIosSystem(surroundings: Surroundings) {
     async commit(ledger, stopIds) {
       Object.assign(store, { ledger, stops: store.stops.filter(({ id }) => !stopIds.includes(id)) });
     },
-    arm: async (slot) => arm(JSON.parse(slot)),
+    async arm(json) {
+      const slot = JSON.parse(json);
+      if (!slot.payload.label.isWellFormed()) throw new Error('The data is not valid JSON.');
+      arm(slot);
+    },
     async disarm(slotId) {
       cancel(slotId);
       store.slots = store.slots.filter(({ id }) => id !== slotId);
@@ -115,6 +119,7 @@ function createIosSystem(surroundings: Surroundings) {
     alarmKit,
     native,
     quirks,
+    runStopIntent: restartFollowUps,
   };
 }
 

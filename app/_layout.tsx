@@ -6,7 +6,8 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '../src/components/empty-state';
 import { FONTS } from '../src/components/fonts';
 import { useNavigationTheme } from '../src/components/navigation-theme';
-import { Board } from '../src/components/screen';
+import { Screen } from '../src/components/screen';
+import { TapShield } from '../src/components/tap-shield';
 import { useLifecycle } from '../src/hooks/use-lifecycle';
 import { useIsSoleTab } from '../src/hooks/use-sole-tab';
 import { useStage } from '../src/hooks/use-stage';
@@ -19,14 +20,15 @@ export default function RootLayout(): ReactElement {
       <StatusBar style="auto" />
       {isSoleTab && <Stages canDraw={areFontsLoaded || fontError !== null} />}
       {isSoleTab === false && (
-        <Board>
+        <Screen title="Already open">
           <EmptyState
             icon="copy"
-            title="Open in another tab"
+            title="The app is open in another tab"
             hint="Use that tab, or close it to go on here."
           />
-        </Board>
+        </Screen>
       )}
+      <TapShield />
     </ThemeProvider>
   );
 }

@@ -23,7 +23,7 @@ test('acceptance 6: a decimal is asked for in exact form, and √2/3 is then acc
   await expect(answerField(page)).toHaveAccessibleName('Your answer: 0 point 4714');
   expect((await app.session()).problem.seed).toBe(ROOT_TWO_THIRDS.seed);
 
-  await app.press('Clear');
+  await app.press('Clear, AC');
   await expect(app.text('Use exact form')).toBeHidden();
   await typeAnswer(page, '√2/3');
   await expect(answerField(page).frameLocator('iframe').locator('.mfrac .sqrt')).toBeVisible();

@@ -41,7 +41,7 @@ const KEYS = {
   left: { face: '←', spoken: 'Move left', pressed: 'ArrowLeft' },
   right: { face: '→', spoken: 'Move right', pressed: 'ArrowRight' },
   backspace: { face: '⌫', spoken: 'Backspace', pressed: 'Backspace' },
-  clear: { face: 'AC', spoken: 'Clear', pressed: 'Delete' },
+  clear: { face: 'AC', spoken: 'Clear, AC', pressed: 'Delete' },
 } satisfies Record<string, Key>;
 
 export type KeyId = keyof typeof KEYS;

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { KEYS_IN, type KeyId } from '../../app/answers';
 import type { LogNotation } from '../../database/vocabulary';
+import { shieldTap } from '../tap-shield';
 import { Text } from '../text';
 import { outline, PRESSED_OPACITY, useColors } from '../theme';
 import { KeyFace } from './key-face';
@@ -54,7 +55,15 @@ export const Keypad = memo(function Keypad({ notation, onKey, onSubmit }: Props)
   );
 
   const submit = (
-    <Pressable role="button" aria-label="Submit" onPress={onSubmit} style={[styles.key, styles.submit]}>
+    <Pressable
+      role="button"
+      aria-label="Submit"
+      onPress={(event) => {
+        shieldTap(event);
+        onSubmit();
+      }}
+      style={[styles.key, styles.submit]}
+    >
       {({ pressed }) => (
         <View
           style={[

@@ -32,15 +32,15 @@ export function bundleForHermes(entry: string, options: BuildOptions = {}): stri
   })!.code!;
 }
 
-/** Runs a bundle and gives what it logged. It is compiled to bytecode first, as a release build is. */
-export function runOnHermes(bundle: string): string {
+/** Compiles a bundle to bytecode, as a release build does. Each call of the result runs it in a fresh process. */
+export function compileForHermes(bundle: string): () => string {
   const folder = mkdtempSync(join(tmpdir(), 'hermes-'));
+  process.once('exit', () => rmSync(folder, { recursive: true }));
   const [source, bytecode] = [join(folder, 'bundle.js'), join(folder, 'bundle.hbc')];
-  try {
-    writeFileSync(source, bundle);
-    execFileSync(HERMES, ['-O', '-w', '-emit-binary', '-out', bytecode, source]);
-    return execFileSync(HERMES, [bytecode], { encoding: 'utf8', maxBuffer: 2 ** 28 });
-  } finally {
-    rmSync(folder, { recursive: true });
-  }
+  writeFileSync(source, bundle);
+  execFileSync(HERMES, ['-O', '-w', '-emit-binary', '-out', bytecode, source]);
+  return () => execFileSync(HERMES, [bytecode], { encoding: 'utf8', maxBuffer: 2 ** 28 });
 }
+
+/** Runs a bundle once, and gives what it logged. */
+export const runOnHermes = (bundle: string): string => compileForHermes(bundle)();

@@ -1,6 +1,12 @@
 import { KEY_IDS, KEYS_IN, type KeyId } from '../keys';
 
-const SPELLED = { ln: 'naturalLog', 'log₁₀': 'commonLog', '<': 'left', '>': 'right', '⌫': 'backspace' };
+const SPELLED: Record<string, KeyId> = {
+  ln: 'naturalLog',
+  'log₁₀': 'commonLog',
+  '<': 'left',
+  '>': 'right',
+  '⌫': 'backspace',
+};
 
 /** The keys for keypad text, in reading order. `<`, `>` and `⌫` stand for the editing keys. */
 export function keysFor(text: string): KeyId[] {

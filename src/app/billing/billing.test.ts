@@ -72,3 +72,12 @@ test('buying a month never shortens a year', async () => {
   await buy(phone.core, billing, 'monthly');
   expect(phone.records.entitlement.expiresAt).toBe(phone.now() + 365 * DAY);
 });
+
+test('a refresh that brings no news takes no step', async () => {
+  const { phone, billing } = await setUp();
+  await buy(phone.core, billing, 'monthly');
+  await phone.wait(60);
+  const before = phone.state;
+  await refreshEntitlement(phone.core, billing);
+  expect(phone.state).toBe(before);
+});

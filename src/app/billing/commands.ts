@@ -5,13 +5,15 @@ import type { Billing, Offering } from './billing';
 
 const PATIENCE = 60 * SECOND;
 
-/** Caches the store's answer. Anything short of an answer leaves the cache as it was. */
+/** Caches the store's answer if it is news. Anything short of an answer leaves the cache as it was. */
 async function cache(core: Core, request: Promise<Entitlement | null>): Promise<EditResult> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const tooSlow = new Promise<never>((_, reject) => (timer = setTimeout(reject, PATIENCE)));
   try {
     const entitlement = await Promise.race([request, tooSlow]);
     if (!entitlement) return { ok: false, message: 'The purchase was cancelled.' };
+    const { pro, expiresAt } = core.store.getState().records.entitlement;
+    if (entitlement.pro === pro && entitlement.expiresAt === expiresAt) return { ok: true };
     return await core.edit((records) => ({ ...records, entitlement }));
   } catch {
     return { ok: false, message: "The store couldn't be reached. Nothing was changed." };

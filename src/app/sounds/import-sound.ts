@@ -3,6 +3,8 @@ import { isPro } from '../billing/entitlement';
 import type { Core, EditResult } from '../core';
 
 const MAX_SECONDS = 30 * 60;
+/** A title and its extension. The end of "Op.27" is no extension. */
+const FILE_NAME = /^(.*?)(\.(?=\d*[a-z])[a-z0-9]{2,4})?$/i;
 const REFUSED: EditResult = { ok: false, message: "This file can't be used" };
 
 /** The device's side of imported sounds. A `uri` is the picker's temporary copy. */
@@ -10,10 +12,16 @@ export interface SoundFiles {
   /** Rejects if the file cannot be played. */
   secondsOf(uri: string): Promise<number>;
   keep(uri: string, fileName: string): Promise<void>;
-  discard(uri: string): void;
+  discard(uri: string): Promise<void>;
   remove(fileName: string): Promise<void>;
   /** Null if the file is gone. */
   uriOf(fileName: string): Promise<string | null>;
+}
+
+interface PickedFile {
+  name: string;
+  uri: string;
+  size?: number;
 }
 
 /** Stores a picked file as the sound `id`. A refused file leaves nothing behind. */
@@ -21,26 +29,22 @@ export async function importSound(
   core: Core,
   files: SoundFiles,
   id: string,
-  picked: { name: string; uri: string; size?: number },
+  picked: PickedFile,
 ): Promise<EditResult> {
-  const [, title = '', extension = ''] = /^(.*?)(\.[a-z0-9]{2,4})?$/i.exec(tidyName(picked.name)) ?? [];
+  const [, title = '', extension = ''] = FILE_NAME.exec(tidyName(picked.name)) ?? [];
   const fileUri = `${id}${extension.toLowerCase()}`;
-  let result = REFUSED;
-  try {
+
+  async function store(): Promise<EditResult> {
     const seconds = picked.size === 0 ? 0 : await files.secondsOf(picked.uri);
-    if (
-      seconds > 0 &&
-      seconds <= MAX_SECONDS &&
-      isPro(core.store.getState().records.entitlement, core.now())
-    ) {
-      await files.keep(picked.uri, fileUri);
-      const sound = { id, name: title || 'My sound', kind: 'custom' as const, fileUri };
-      result = await core.edit((records) => ({ ...records, sounds: [...records.sounds, sound] }));
-    }
-  } catch {
-    // An unreadable file is refused like any other.
+    const hasPro = isPro(core.store.getState().records.entitlement, core.now());
+    if (!(seconds > 0 && seconds <= MAX_SECONDS && hasPro)) return REFUSED;
+    await files.keep(picked.uri, fileUri);
+    const sound = { id, name: title.trim() || 'My sound', kind: 'custom' as const, fileUri };
+    return core.edit((records) => ({ ...records, sounds: [...records.sounds, sound] }));
   }
-  files.discard(picked.uri);
-  if (!result.ok) await files.remove(fileUri);
+
+  const result = await store().catch(() => REFUSED);
+  // A copy that cannot be deleted does not change the outcome.
+  await Promise.allSettled([files.discard(picked.uri), result.ok || files.remove(fileUri)]);
   return result;
 }

@@ -30,7 +30,7 @@ export const soundFiles: SoundFiles = {
     folder().create({ idempotent: true });
     await new File(uri).move(new File(folder(), fileName));
   },
-  discard: (uri) => deleteIfThere(new File(uri)),
+  discard: async (uri) => deleteIfThere(new File(uri)),
   remove: async (fileName) => deleteIfThere(new File(folder(), fileName)),
   async uriOf(fileName) {
     const file = new File(folder(), fileName);

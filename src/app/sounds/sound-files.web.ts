@@ -12,7 +12,7 @@ export const soundFiles: SoundFiles = {
     }),
   keep: async (uri, fileName) =>
     (await folder()).put(`/${fileName}`, new Response(await (await fetch(uri)).blob())),
-  discard: (uri) => URL.revokeObjectURL(uri),
+  discard: async (uri) => URL.revokeObjectURL(uri),
   remove: async (fileName) => void (await (await folder()).delete(`/${fileName}`)),
   async uriOf(fileName) {
     const file = await (await folder()).match(`/${fileName}`);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { ProblemCaption } from '../src/components/problem-caption';
 import { GoodMorning } from '../src/components/ringing/good-morning';
 import { ProblemBoundary } from '../src/components/ringing/problem-boundary';
-import { ProblemCaption } from '../src/components/ringing/problem-caption';
 import { SessionBar } from '../src/components/ringing/session-bar';
 import { StopPanel } from '../src/components/ringing/stop-panel';
 import { Board } from '../src/components/screen';

@@ -55,9 +55,10 @@ test('bad input is refused with its cause, and nothing typed is lost', async ({ 
   await page.getByRole('checkbox', { name: 'Sunday' }).click();
   await page.getByRole('checkbox', { name: 'Tuesday' }).click();
   await page.getByLabel('Label').fill('  <b>Exam</b>  $x$ ');
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await app.button('Save').dblclick();
   await expect(row(page, '07:00')).toHaveAccessibleName(
-    /^07:00, Tue, Sun, <b>Exam<\/b> \$x\$, Rings in 4 days/,
+    /^07:00, <b>Exam<\/b> \$x\$, Tue, Sun, Rings in 4 days/,
   );
   expect(await app.storedList('alarms')).toHaveLength(1);
 });

@@ -11,14 +11,18 @@ test('acceptance 9: a second retake opens the Paywall, which returns after a pur
   await expect(page.getByText('No money is charged')).toBeVisible();
   await app.press('Restore');
   await expect(app.text('There is no subscription to restore.')).toBeVisible();
+  await page.getByRole('radio', { name: 'Yearly' }).click();
   await app.press('Buy Yearly');
+  await expect(app.button('Pro is active, Until 6 Jan 2028')).toBeVisible();
+  await app.press('Restore purchases');
+  await expect(app.text('Your subscription is restored.')).toBeVisible();
   await app.press('Retake level check');
   await expect(app.text('1 of 8')).toBeVisible();
 });
 
 test('acceptance 10: a saved template loads the same values', async ({ app, page }) => {
   await app.open({ entitlement: PRO }, { path: '/training' });
-  const polar = page.getByRole('radio', { name: topicName('polar') });
+  const polar = page.getByRole('radio', { name: topicName('polar'), exact: true });
   await polar.click();
   for (let step = 0; step < 5; step++)
     await app.press('Increase Level').then(() => app.press('Increase Count'));
@@ -26,7 +30,7 @@ test('acceptance 10: a saved template loads the same values', async ({ app, page
   await app.press('Save as template');
   await expect(app.text('Morning')).toBeVisible();
   await page.reload();
-  await app.press('Morning, Level 6, count 10');
+  await page.getByRole('radio', { name: 'Morning, Polar double integrals, level 6, count 10' }).check();
   await expect(polar).toBeChecked();
   await expect(page.getByRole('group', { name: 'Level' })).toContainText('6');
   await expect(page.getByRole('group', { name: 'Count' })).toContainText('10');
@@ -81,6 +85,16 @@ test('a training run ends on its score, and moves no level', async ({ app, page 
   await expect(app.text('0 of 5 right')).toBeVisible();
   expect(await app.history('attempt')).toHaveLength(5);
   expect(await app.history('snapshot')).toEqual([]);
+});
+
+test('Practice says so when an answer cannot be saved, and goes on', async ({ app, page }) => {
+  await app.open({ entitlement: PRO }, { path: '/free-practice' });
+  await app.press('Start');
+  await app.fillDisk();
+  await submitAnswer(page, '0');
+  await expect(app.text("Couldn't save your answers. Free some space.")).toBeVisible();
+  await app.press('Next');
+  await expect(app.button('Submit')).toBeVisible();
 });
 
 test('links to Pro screens are gated once the subscription has lapsed', async ({ app, page }) => {

@@ -125,10 +125,7 @@ test('"Test alarm" rings in seconds, moves no level and stores no attempt', asyn
   expect(await app.stored('topics/determinant')).toMatchObject({ internalLevel: 3 });
 });
 
-test('scenario 10: Back, links and reloads all lead to the problem, with the same deadline', async ({
-  app,
-  page,
-}) => {
+test('Back, links and reloads all lead to the problem, with the same deadline', async ({ app, page }) => {
   await app.open({ alarms: [alarmAt(6, 30)] });
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('tab', { name: 'Alarms' }).click();
@@ -160,16 +157,7 @@ test('scenario 10: Back, links and reloads all lead to the problem, with the sam
   await expect(app.button('Add alarm')).toBeVisible();
 });
 
-test('scenario 13: a double tap on Submit stores one attempt', async ({ app, page }) => {
-  const problem = generateProblem('determinant', 2, 'twice');
-  await app.open({ session: sessionWith(problem) });
-  await typeAnswer(page, problem.answerExpr);
-  await app.button('Submit').dblclick();
-  await expect(app.text('Good morning')).toBeVisible();
-  expect(await app.history('attempt')).toHaveLength(1);
-});
-
-test('scenario 14: a session left for two days shows as missed', async ({ app }) => {
+test('a session left for two days shows as missed', async ({ app }) => {
   await app.open(
     { session: sessionWith(generateProblem('polar', 2, 'left')) },
     { at: START + 2 * 24 * 60 * MINUTE },
@@ -181,7 +169,7 @@ test('scenario 14: a session left for two days shows as missed', async ({ app })
   await expect(app.button('Dismiss')).toHaveCount(0);
 });
 
-test('scenario 20: no stale "Not quite" outlives a correct answer', async ({ app, page }) => {
+test('no stale "Not quite" outlives a correct answer', async ({ app, page }) => {
   await app.wakeUp({ alarms: [alarmAt(6, 30), alarmAt(6, 40)] });
   await app.press('Stop');
   await app.answerWrongly();

@@ -11,7 +11,10 @@ function wav(seconds) {
 }
 
 async function choose(app, page, name, buffer) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.press('Choose file…')]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', { name: 'Choose file…' }).click(),
+  ]);
   await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer });
 }
 

@@ -1,6 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import type { Setup } from '../../src/app/practice/templates';
 import { Button } from '../../src/components/button';
 import { DrillView } from '../../src/components/pro/drill-view';
 import { Locked } from '../../src/components/pro/locked';
@@ -12,14 +11,13 @@ import { usePro } from '../../src/hooks/use-pro';
 
 export default function PracticeScreen(): ReactElement {
   const { isPro, onUnlock } = usePro();
-  const [setup, setSetup] = useState<Setup>({ topicId: 'polynomial', level: 1, count: 1 });
-  const [drill, start] = useDrill('practice', setup);
+  const { setup, change, start, run } = useDrill('practice');
   const header = { title: 'Practice', onBack: useGoBack() };
   if (!isPro) return <Locked {...header} onUnlock={onUnlock} />;
-  if (drill) return <DrillView {...drill} />;
+  if (run) return <DrillView {...run} />;
   return (
     <Screen {...header} footer={<Button kind="primary" label="Start" onPress={start} />}>
-      <SetupPicker setup={setup} onChange={setSetup} />
+      <SetupPicker setup={setup} onChange={(chosen) => change({ setup: chosen })} />
     </Screen>
   );
 }

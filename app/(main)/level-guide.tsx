@@ -7,18 +7,18 @@ import { TopicPicker } from '../../src/components/pro/pickers';
 import { Screen } from '../../src/components/screen';
 import { useGoBack } from '../../src/hooks/use-go-back';
 import { usePro } from '../../src/hooks/use-pro';
-import { useSettings } from '../../src/hooks/use-settings';
+import { useLogNotation } from '../../src/hooks/use-settings';
 
 export default function LevelGuideScreen(): ReactElement {
   const { isPro, onUnlock } = usePro();
-  const { logNotation } = useSettings().settings;
+  const notation = useLogNotation();
   const [topicId, setTopicId] = useState<TopicId>('polynomial');
   const header = { title: 'Level Guide', onBack: useGoBack() };
   if (!isPro) return <Locked {...header} onUnlock={onUnlock} />;
   return (
     <Screen {...header}>
       <TopicPicker topicId={topicId} onChange={setTopicId} />
-      <LevelSamples topicId={topicId} notation={logNotation} />
+      <LevelSamples topicId={topicId} notation={notation} />
     </Screen>
   );
 }

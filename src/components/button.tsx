@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from './icon';
+import { Tappable } from './tappable';
 import { Text } from './text';
-import { MIN_TARGET, outline, PRESSED_OPACITY, space, useColors, type ColorName } from './theme';
+import { MIN_TARGET, outline, space, useColors, type ColorName } from './theme';
 
 const KINDS = {
   primary: { ink: 'onAction', border: 'onAction', fill: 'action' },
@@ -26,31 +27,23 @@ interface Props {
   /** Shows the icon alone; the label is then only spoken. */
   iconOnly?: boolean;
   disabled?: boolean;
+  /** Is meant to be tapped several times running. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({
-  label,
-  onPress,
-  kind = 'secondary',
-  icon,
-  iconOnly,
-  disabled,
-  style,
-}: Props): ReactElement {
+export function Button({ label, kind = 'secondary', icon, iconOnly, style, ...rest }: Props): ReactElement {
   const colors = useColors();
   const { ink, border, fill }: Look = KINDS[kind];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={({ pressed }) => [
+      {...rest}
+      style={[
         styles.button,
         iconOnly && styles.iconOnly,
         { borderColor: border ? colors[border] : 'transparent', backgroundColor: fill && colors[fill] },
-        (pressed || disabled) && { opacity: PRESSED_OPACITY },
         style,
       ]}
     >
@@ -60,7 +53,7 @@ export function Button({
           {label}
         </Text>
       )}
-    </Pressable>
+    </Tappable>
   );
 }
 

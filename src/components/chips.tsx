@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Tappable } from './tappable';
 import { Text } from './text';
-import { MIN_TARGET, outline, PRESSED_OPACITY, space, useColors } from './theme';
+import { MIN_TARGET, outline, space, useColors } from './theme';
 
-export interface ChipOption<T> {
+interface ChipOption<T> {
   value: T;
   label: string;
   /** Where the label is an abbreviation or a bare number. */
@@ -17,18 +18,16 @@ interface Props<T> {
   /** One value for a single choice; a list where several can be ticked. */
   selected: T | readonly T[];
   onPress: (value: T) => void;
+  /** At most: with large text a chip widens, and the rest wrap. */
   columns: number;
+  variant?: 'label' | 'heading';
 }
 
-export function Chips<T extends string | number>({
-  label,
-  options,
-  selected,
-  onPress,
-  columns,
-}: Props<T>): ReactElement {
+export function Chips<T extends string | number>(props: Props<T>): ReactElement {
+  const { label, options, selected, onPress, columns, variant = 'label' } = props;
   const colors = useColors();
   const isMultiple = typeof selected === 'object';
+  const cell = { minWidth: `${100 / columns}%`, flexGrow: options.length % columns === 0 ? 1 : 0 } as const;
   return (
     <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.grid}>
       {options.map(({ value, label: shown, spoken }) => {
@@ -37,25 +36,20 @@ export function Chips<T extends string | number>({
           ? { backgroundColor: colors.accent, borderColor: colors.accent }
           : { borderColor: colors.line };
         return (
-          <Pressable
+          <Tappable
             key={value}
             role={isMultiple ? 'checkbox' : 'radio'}
             aria-label={spoken ?? shown}
             aria-checked={isSelected}
             onPress={() => onPress(value)}
-            style={({ pressed }) => [styles.cell, { width: `${100 / columns}%` }, pressed && styles.pressed]}
+            style={[styles.cell, cell]}
           >
             <View style={[styles.chip, look]}>
-              <Text
-                variant="label"
-                centered
-                color={isSelected ? 'board' : 'chalk'}
-                maxFontSizeMultiplier={1.4}
-              >
+              <Text variant={variant} centered color={isSelected ? 'board' : 'chalk'}>
                 {shown}
               </Text>
             </View>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>
@@ -64,7 +58,6 @@ export function Chips<T extends string | number>({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
-  cell: { padding: space.xs },
+  cell: { maxWidth: '100%', padding: space.xs },
   chip: { ...outline, flexGrow: 1, minHeight: MIN_TARGET, justifyContent: 'center', padding: space.xs },
-  pressed: { opacity: PRESSED_OPACITY },
 });

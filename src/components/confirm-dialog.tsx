@@ -28,7 +28,7 @@ export function ConfirmDialog({
     <Modal transparent statusBarTranslucent onRequestClose={onCancel} aria-label={title}>
       <ScrollView style={{ backgroundColor: colors.scrim }} contentContainerStyle={styles.centre}>
         <View style={[styles.box, { backgroundColor: colors.board, borderColor: colors.line }]}>
-          <Text role="heading" variant="heading">
+          <Text role="heading" aria-level={2} variant="heading">
             {title}
           </Text>
           <Text color="faint">{message}</Text>

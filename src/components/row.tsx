@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './icon';
+import { Tappable } from './tappable';
 import { Text } from './text';
-import { MIN_TARGET, PRESSED_OPACITY, space, useColors } from './theme';
+import { MIN_TARGET, space, useColors } from './theme';
 
 interface Props {
   label: string;
@@ -12,6 +13,8 @@ interface Props {
   role?: 'button' | 'radio' | 'checkbox';
   checked?: boolean;
   detail?: string;
+  /** At the start of a `button` row. */
+  mark?: IconName;
   /** At the end of the pressable part, such as a chevron or a lock. */
   icon?: IconName;
   /** A second control, beside the pressable part. */
@@ -29,19 +32,21 @@ export function Row({
   role = 'button',
   checked,
   detail,
+  mark,
   icon,
   trailing,
   children,
 }: Props): ReactElement {
   return (
     <View style={[styles.row, { borderColor: useColors().rule }]}>
-      <Pressable
+      <Tappable
         role={role}
         aria-label={[label, detail, icon === 'lock' && 'Pro'].filter(Boolean).join(', ')}
         aria-checked={checked}
-        onPress={() => onPress()}
-        style={({ pressed }) => [styles.target, pressed && { opacity: PRESSED_OPACITY }]}
+        onPress={onPress}
+        style={styles.target}
       >
+        {mark && <Icon name={mark} color="accent" size={24} />}
         {role !== 'button' && (
           <Icon name={MARKS[role][checked ? 1 : 0]} color={checked ? 'accent' : 'line'} size={24} />
         )}
@@ -55,7 +60,7 @@ export function Row({
           {children}
         </View>
         {icon && <Icon name={icon} color="faint" size={20} />}
-      </Pressable>
+      </Tappable>
       {trailing}
     </View>
   );

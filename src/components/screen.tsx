@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './button';
-import { Text } from './text';
-import { MAX_WIDTH, MIN_TARGET, space, useColors } from './theme';
+import { ErrorText } from './error-text';
+import { Text, TextGrowth } from './text';
+import { MAX_WIDTH, MIN_TARGET, space, textGrowth, useColors } from './theme';
 
 interface BoardProps {
   children: ReactNode;
@@ -37,35 +38,61 @@ interface Props extends BoardProps {
   action?: ReactNode;
   /** Stays under the thumb while the content scrolls. */
   footer?: ReactNode;
+  /** Why the last action failed. Shown over the footer. */
+  error?: string | null;
   /** For content that scrolls or fills the screen by itself. It gets no margin. */
   fills?: boolean;
 }
 
-export function Screen({ title, onBack, action, footer, fills, inTab, children }: Props): ReactElement {
-  const colors = useColors();
+/** In a browser, a keyboard can scroll only what can take the focus. */
+const SCROLL_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
+
+export function Screen({ footer, error, fills, inTab, children, ...header }: Props): ReactElement {
+  const { rule } = useColors();
   return (
     <Board inTab={inTab}>
-      <View style={[styles.header, !onBack && !fills && styles.roomy, inTab && styles.roomy]}>
-        {onBack && (
-          <Button label="Back" icon="arrow-left" iconOnly kind="quiet" onPress={onBack} style={styles.back} />
-        )}
-        <View style={styles.fill}>
-          <Text role="heading" variant={onBack ? 'heading' : 'title'}>
-            {title}
-          </Text>
-          {!onBack && <View style={[styles.stroke, { backgroundColor: colors.action }]} />}
-        </View>
-        {action}
-      </View>
+      <TextGrowth value={textGrowth.tight}>
+        <Header {...header} fills={fills} />
+      </TextGrowth>
       {fills ? (
         <View style={styles.fill}>{children}</View>
       ) : (
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          tabIndex={SCROLL_TAB_INDEX}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+        >
           {children}
         </ScrollView>
       )}
-      {footer && <View style={[styles.footer, { borderColor: colors.rule }]}>{footer}</View>}
+      {(footer || error) && (
+        <View style={[styles.footer, { borderColor: rule }]}>
+          <TextGrowth value={textGrowth.tight}>
+            <ErrorText message={error} />
+            {footer}
+          </TextGrowth>
+        </View>
+      )}
     </Board>
+  );
+}
+
+function Header({ title, onBack, action, fills }: Omit<Props, 'children'>): ReactElement {
+  const colors = useColors();
+  const ruled = { borderBottomWidth: 1, borderColor: colors.rule };
+  return (
+    <View style={[styles.header, onBack ? !fills && ruled : styles.roomy]}>
+      {onBack && (
+        <Button label="Back" icon="arrow-left" iconOnly kind="quiet" onPress={onBack} style={styles.back} />
+      )}
+      <View style={styles.fill}>
+        <Text role="heading" aria-level={1} variant={onBack ? 'heading' : 'title'}>
+          {title}
+        </Text>
+        {!onBack && <View style={[styles.stroke, { backgroundColor: colors.action }]} />}
+      </View>
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
   );
 }
 
@@ -73,8 +100,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center' },
   header: { minHeight: MIN_TARGET, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.l },
-  roomy: { paddingTop: space.m, paddingBottom: space.xs },
+  roomy: { paddingTop: space.m, paddingBottom: space.s },
   back: { marginLeft: -space.m },
+  action: { maxWidth: '55%', marginRight: -space.m },
   stroke: { width: 44, height: 4, borderRadius: 2, transform: [{ rotate: '-2deg' }] },
   content: { flexGrow: 1, padding: space.l, gap: space.xl },
   footer: { paddingHorizontal: space.l, paddingVertical: space.m, gap: space.s, borderTopWidth: 1 },

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ErrorText } from './error-text';
 import { Text } from './text';
 import { space } from './theme';
 
@@ -21,12 +22,4 @@ export function Section({ title, error, children }: Props): ReactElement {
       <ErrorText message={error} />
     </View>
   );
-}
-
-export function ErrorText({ message }: { message?: string | null }): ReactElement | null {
-  return message ? (
-    <Text role="alert" aria-live="polite" variant="label" color="wrong">
-      {message}
-    </Text>
-  ) : null;
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { Section } from './section';
-import { MIN_TARGET, outline, space, typeScale, useColors } from './theme';
+import { MIN_TARGET, outline, space, textGrowth, typeScale, useColors } from './theme';
 
 interface Props {
   label: string;
@@ -23,7 +23,7 @@ export function TextField({ label, value, placeholder, error, onChange }: Props)
         placeholder={placeholder}
         placeholderTextColor={colors.faint}
         enterKeyHint="done"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={textGrowth.free}
         style={[styles.input, { color: colors.chalk, borderColor: error ? colors.wrong : colors.line }]}
       />
     </Section>

@@ -1,7 +1,10 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { typeScale, useColors, type ColorName } from './theme';
+import { textGrowth, typeScale, useColors, type ColorName } from './theme';
+
+/** How far the text inside may grow with the phone's text size. */
+export const TextGrowth = createContext<number>(textGrowth.free);
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -14,7 +17,7 @@ export function Text({ variant = 'body', color = 'chalk', centered, style, ...re
   const isLarge = variant === 'clock' || variant === 'title';
   return (
     <NativeText
-      maxFontSizeMultiplier={isLarge ? 1.3 : 2}
+      maxFontSizeMultiplier={isLarge ? textGrowth.tight : use(TextGrowth)}
       style={[typeScale[variant], { color: colors[color] }, centered && { textAlign: 'center' }, style]}
       {...rest}
     />

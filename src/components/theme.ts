@@ -47,6 +47,9 @@ export const typeScale = {
   caption: { fontSize: 14, lineHeight: 19 },
 } satisfies Record<string, TextStyle>;
 
+/** The most that text grows with the phone's text size: less where it is large already or cannot scroll away. */
+export const textGrowth = { free: 2, tight: 1.3 } as const;
+
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
 
 export const outline = { borderWidth: 1.5, borderRadius: 6 } as const;

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { MIN_TARGET, outline, PRESSED_OPACITY, useColors } from './theme';
+import { Tappable } from './tappable';
+import { MIN_TARGET, outline, useColors } from './theme';
 
 interface Props {
   label: string;
@@ -15,17 +16,17 @@ export function Toggle({ label, isOn, onChange }: Props): ReactElement {
     ? ({ backgroundColor: colors.accent, borderColor: colors.accent, alignItems: 'flex-end' } as const)
     : { borderColor: colors.line };
   return (
-    <Pressable
+    <Tappable
       role="switch"
       aria-label={label}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
-      style={({ pressed }) => [styles.target, pressed && { opacity: PRESSED_OPACITY }]}
+      style={styles.target}
     >
       <View style={[styles.track, track]}>
         <View style={[styles.knob, { backgroundColor: isOn ? colors.board : colors.line }]} />
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -7,14 +7,17 @@ import { nextRingTime } from '../app/alarms/next-ring';
 import { core } from '../app/wiring';
 import { MINUTE } from '../utils/time';
 import { formatWait } from '../utils/time-format';
+import { useCanRing } from './use-can-ring';
 import { useEdit } from './use-edit';
+import { useKeepThroughRing, useKeptWork } from './use-interruption';
 import { useNow } from './use-now';
 
 interface AlarmFormState {
   form: AlarmForm;
   isNew: boolean;
-  isChanged: boolean;
-  /** Saved or deleted: nothing is left to lose by leaving. */
+  /** Whether leaving would lose a change. */
+  isUnsaved: boolean;
+  /** Saved or deleted. */
   isDone: boolean;
   errors: AlarmErrors;
   saveError: string | null;
@@ -25,26 +28,42 @@ interface AlarmFormState {
   remove: () => void;
 }
 
+interface Work {
+  /** Fixed from the start, so that saving again cannot add a second alarm. */
+  id: string;
+  changes: Partial<AlarmForm>;
+}
+
 /** An unknown id starts a new alarm. */
 export function useAlarmForm(requestedId: string): AlarmFormState {
+  const route = `/alarm/${requestedId}`;
   const [stored] = useState(() => core.store.getState().records.alarms.find(({ id }) => id === requestedId));
-  // Fixed from the start, so that a second tap on Save cannot add a second alarm.
-  const [id] = useState(() => stored?.id ?? core.newId());
-  const [form, setForm] = useState<AlarmForm>(stored ?? NEW_ALARM);
+  const kept = useKeptWork<Work>(route);
+  const [work, setWork] = useState<Work>(() => kept ?? { id: stored?.id ?? core.newId(), changes: {} });
   const [isDone, setIsDone] = useState(false);
-  const { error, run } = useEdit();
+  const { error, run, forget } = useEdit();
   const now = useNow(MINUTE);
+  const canRing = useCanRing();
+
+  const original = stored ?? NEW_ALARM;
+  const form = { ...original, ...work.changes };
   const errors = alarmErrors(form);
+  const isUnsaved = !isDone && !dequal(form, original);
+  useKeepThroughRing(route, isUnsaved ? work : null);
+
   return {
     form,
     isNew: !stored,
-    isChanged: !dequal(form, stored ?? NEW_ALARM),
+    isUnsaved,
     isDone,
     errors,
     saveError: error,
-    wait: errors.days ? null : formatWait(nextRingTime(form, now).getTime() - now),
-    change: (values) => setForm((current) => ({ ...current, ...values })),
-    save: async () => setIsDone(await run(saveAlarm(core, id, form))),
-    remove: async () => setIsDone(await run(deleteAlarm(core, id))),
+    wait: canRing && !errors.days && !error ? formatWait(nextRingTime(form, now).getTime() - now) : null,
+    change(values) {
+      forget();
+      setWork(({ id, changes }) => ({ id, changes: { ...changes, ...values } }));
+    },
+    save: async () => setIsDone(await run(saveAlarm(core, work.id, form))),
+    remove: async () => setIsDone(await run(deleteAlarm(core, work.id))),
   };
 }

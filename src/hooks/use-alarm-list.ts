@@ -6,6 +6,7 @@ import { core } from '../app/wiring';
 import type { Alarm } from '../database/schemas';
 import { MINUTE } from '../utils/time';
 import { useAppState } from './use-app-state';
+import { useCanRing } from './use-can-ring';
 import { useEdit } from './use-edit';
 import { useNow } from './use-now';
 
@@ -26,7 +27,7 @@ export function useAlarmList(): AlarmList {
   return {
     alarms: useMemo(() => [...alarms].sort(byTimeOfDay), [alarms]),
     now: useNow(MINUTE),
-    canRing: useAppState(({ permission }) => permission === 'granted'),
+    canRing: useCanRing(),
     isTestPending: useAppState(({ records }) => records.ringLog.testAt !== null),
     error,
     toggle: useCallback((id, enabled) => run(setAlarmEnabled(core, id, enabled)), [run]),

@@ -7,28 +7,34 @@ import { billing, core } from '../app/wiring';
 import { useEdit } from './use-edit';
 
 interface BillingView {
-  offerings: Offering[];
   isBusy: boolean;
+  /** The last purchase or restore gave the user Pro. */
+  hasSucceeded: boolean;
   error: string | null;
-  /** Both say whether the user now has Pro. */
-  buy: (productId: Offering['productId']) => Promise<boolean>;
-  restore: () => Promise<boolean>;
+  buy: (productId: Offering['productId']) => void;
+  restore: () => void;
 }
 
 export function useBilling(): BillingView {
-  const [offerings, setOfferings] = useState<Offering[] | null>([]);
-  const [isBusy, setIsBusy] = useState(false);
-  const { error, run } = useEdit();
-  useEffect(() => void billing.getOfferings().then(setOfferings, () => setOfferings(null)), []);
-  const call = (request: Promise<EditResult>): Promise<boolean> => {
-    setIsBusy(true);
-    return run(request).finally(() => setIsBusy(false));
+  const [status, setStatus] = useState<'idle' | 'busy' | 'succeeded'>('idle');
+  const { error, run, forget } = useEdit();
+  const call = async (request: Promise<EditResult>): Promise<void> => {
+    forget();
+    setStatus('busy');
+    setStatus((await run(request)) ? 'succeeded' : 'idle');
   };
   return {
-    offerings: offerings ?? [],
-    isBusy,
-    error: error ?? (offerings ? null : "The store couldn't be reached."),
+    isBusy: status === 'busy',
+    hasSucceeded: status === 'succeeded',
+    error,
     buy: (productId) => call(buy(core, billing, productId)),
     restore: () => call(restore(core, billing)),
   };
+}
+
+/** Empty until the store answers, and null if it cannot be reached. */
+export function useOfferings(): Offering[] | null {
+  const [offerings, setOfferings] = useState<Offering[] | null>([]);
+  useEffect(() => void billing.getOfferings().then(setOfferings, () => setOfferings(null)), []);
+  return offerings;
 }

@@ -2,63 +2,78 @@ import { useRef, useState } from 'react';
 
 import { checkAnswer } from '../app/answers';
 import { recordAttempt } from '../app/levels/attempts';
-import type { Setup } from '../app/practice/templates';
-import { drawProblem } from '../app/problems';
+import { poseNext, withVerdict, type Drill } from '../app/practice/drill';
+import { FIRST_SETUP, type Setup } from '../app/practice/setup';
 import { core } from '../app/wiring';
 import type { LogNotation, Problem } from '../database/vocabulary';
+import { keptDraft, type KeptDraft } from './kept-draft';
 import { useAppState } from './use-app-state';
+import { useKeepThroughRing, useKeptWork } from './use-interruption';
+import { useLogNotation } from './use-settings';
 
-interface DrillState {
-  source: 'practice' | 'training';
-  count: number;
-  /** Null after the last problem of a training run. */
-  problem: Problem | null;
-  shownAt: number;
-  results: boolean[];
-  /** Whether the answer to the problem on screen was right, once it is submitted. */
-  verdict: boolean | null;
+const ROUTES = { practice: '/free-practice', training: '/training' };
+
+/** All that the user has in hand on the Practice or Training screen. */
+interface Work {
+  setup: Setup;
+  templateName: string;
+  drill: Drill | null;
 }
 
-interface DrillControls {
+interface Run extends KeptDraft {
+  drill: Drill;
   notation: LogNotation;
+  hasUnsavedChanges: boolean;
   onSubmit: (input: string) => void;
   onNext: () => void;
   onClose: () => void;
 }
 
-/** A run of problems outside an alarm. Practice has no end; training has `count` problems. */
-export function useDrill(
-  source: DrillState['source'],
-  setup: Setup,
-): [(DrillState & DrillControls) | null, () => void] {
-  const notation = useAppState(({ records }) => records.settings.logNotation);
-  const [drill, setDrill] = useState<DrillState | null>(null);
+interface DrillScreen extends Omit<Work, 'drill'> {
+  change: (values: Partial<Omit<Work, 'drill'>>) => void;
+  start: () => void;
+  /** Null until the run starts. */
+  run: Run | null;
+}
+
+export function useDrill(source: Drill['source']): DrillScreen {
+  const notation = useLogNotation();
+  const hasUnsavedChanges = useAppState((state) => state.hasUnsavedChanges);
+  const kept = useKeptWork<Work>(ROUTES[source]);
+  const [work, setWork] = useState<Work>(kept ?? { setup: FIRST_SETUP, templateName: '', drill: null });
+  const { setup, templateName, drill } = work;
+  useKeepThroughRing(ROUTES[source], drill || templateName ? work : null);
+
+  const change = (values: Partial<Work>): void => setWork((current) => ({ ...current, ...values }));
+  const pose = (): void =>
+    change({ drill: poseNext(drill ?? { source, setup }, notation, { now: core.now(), newId: core.newId }) });
+
+  // A second Enter can arrive before the verdict is drawn.
   const answered = useRef<Problem>(null);
-  const pose = (results: boolean[]): void => {
-    const isOver = source === 'training' && results.length >= setup.count;
-    const problem = isOver
-      ? null
-      : drawProblem({ ...setup, seed: core.newId(), notation, previous: drill?.problem });
-    setDrill({ source, count: setup.count, problem, shownAt: core.now(), results, verdict: null });
-  };
   const onSubmit = (input: string): void => {
     if (!drill?.problem || answered.current === drill.problem) return;
-    const { problem, shownAt, results } = drill;
+    const { problem, shownAt } = drill;
     answered.current = problem;
     const correct = checkAnswer(input, problem, notation).verdict === 'correct';
-    setDrill({ ...drill, verdict: correct, results: [...results, correct] });
+    change({ drill: withVerdict(drill, correct) });
     void core.act((records, context) =>
       recordAttempt(records, { problem, source, correct, input, shownAt }, context),
     );
   };
-  return [
-    drill && {
-      ...drill,
+
+  return {
+    setup,
+    templateName,
+    change,
+    start: pose,
+    run: drill && {
+      ...keptDraft(source, drill.problem),
+      drill,
       notation,
+      hasUnsavedChanges,
       onSubmit,
-      onNext: () => pose(drill.results),
-      onClose: () => setDrill(null),
+      onNext: pose,
+      onClose: () => change({ drill: null }),
     },
-    () => pose([]),
-  ];
+  };
 }

@@ -2,11 +2,13 @@ import { useCallback, useState } from 'react';
 
 import type { EditResult } from '../app/core';
 
-export interface Edit {
+interface Edit {
   /** Why the last edit was refused. */
   error: string | null;
   /** Whether the edit was stored. */
   run: (edit: Promise<EditResult>) => Promise<boolean>;
+  /** For when the user changes what was refused. */
+  forget: () => void;
 }
 
 /** Keeps a refused edit's reason for the screen to show. */
@@ -17,5 +19,5 @@ export function useEdit(): Edit {
     setError(result.ok ? null : result.message);
     return result.ok;
   }, []);
-  return { error, run };
+  return { error, run, forget: () => setError(null) };
 }

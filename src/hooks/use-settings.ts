@@ -1,3 +1,4 @@
+import { changeSettings } from '../app/settings';
 import { core } from '../app/wiring';
 import type { Settings } from '../database/schemas';
 import { useAppState } from './use-app-state';
@@ -14,7 +15,10 @@ export function useSettings(): SettingsView {
   return {
     settings: useAppState(({ records }) => records.settings),
     error,
-    change: (values) =>
-      run(core.edit((records) => ({ ...records, settings: { ...records.settings, ...values } }))),
+    change: (values) => run(core.edit(changeSettings(values))),
   };
+}
+
+export function useLogNotation(): Settings['logNotation'] {
+  return useAppState(({ records }) => records.settings.logNotation);
 }

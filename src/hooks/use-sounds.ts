@@ -25,6 +25,7 @@ export function useSounds(onImported: (soundId: string) => void): Sounds {
   const [isImporting, setIsImporting] = useState(false);
   const { error, run } = useEdit();
   const choose = async (): Promise<void> => {
+    if (isImporting) return;
     const picked = (await getDocumentAsync({ type: 'audio/*', base64: false })).assets?.[0];
     if (!picked) return;
     const id = core.newId();

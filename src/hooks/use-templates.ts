@@ -1,4 +1,5 @@
-import { deleteTemplate, saveTemplate, type Setup } from '../app/practice/templates';
+import type { Setup } from '../app/practice/setup';
+import { deleteTemplate, saveTemplate } from '../app/practice/templates';
 import { core } from '../app/wiring';
 import type { TrainingTemplate } from '../database/schemas';
 import { useAppState } from './use-app-state';
@@ -7,15 +8,17 @@ import { useEdit } from './use-edit';
 interface Templates {
   templates: TrainingTemplate[];
   error: string | null;
+  forgetError: () => void;
   save: (name: string, setup: Setup) => Promise<boolean>;
   remove: (id: string) => void;
 }
 
 export function useTemplates(): Templates {
-  const { error, run } = useEdit();
+  const { error, run, forget } = useEdit();
   return {
     templates: useAppState(({ records }) => records.templates),
     error,
+    forgetError: forget,
     save: (name, setup) => run(saveTemplate(core, name, setup)),
     remove: (id) => run(deleteTemplate(core, id)),
   };

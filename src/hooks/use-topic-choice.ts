@@ -1,11 +1,12 @@
 import { useState } from 'react';
 
-import { setTopicExcluded } from '../app/levels/level-check';
+import { setTopicExcluded } from '../app/levels/topic-choice';
 import { includedTopics } from '../app/levels/topics';
 import { core } from '../app/wiring';
 import type { LogNotation, TopicId } from '../database/vocabulary';
 import { useAppState } from './use-app-state';
 import { useEdit } from './use-edit';
+import { useLogNotation } from './use-settings';
 
 interface TopicChoice {
   included: readonly TopicId[];
@@ -20,7 +21,7 @@ export function useTopicChoice(): TopicChoice {
   const { error, run } = useEdit();
   return {
     included,
-    notation: useAppState(({ records }) => records.settings.logNotation),
+    notation: useLogNotation(),
     message: triedLast ? 'Keep at least one topic' : error,
     onToggle(id) {
       const isLast = included.length === 1 && included.includes(id);

@@ -1,5 +1,6 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../../../src/components/icon';
@@ -17,6 +18,11 @@ const TABS: { name: string; title: string; icon: IconName }[] = [
 export default function TabsLayout(): ReactElement {
   return (
     <Tabs
+      tabBar={(props) => (
+        <View role="navigation">
+          <BottomTabBar {...props} />
+        </View>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: useColors().faint,

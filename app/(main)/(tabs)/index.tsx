@@ -9,7 +9,6 @@ import { Button } from '../../../src/components/button';
 import { EmptyState } from '../../../src/components/empty-state';
 import { Notice } from '../../../src/components/notice';
 import { Screen } from '../../../src/components/screen';
-import { ErrorText } from '../../../src/components/section';
 import { space } from '../../../src/components/theme';
 import { useAlarmList } from '../../../src/hooks/use-alarm-list';
 import { useUses24Hours } from '../../../src/hooks/use-clock-style';
@@ -32,15 +31,10 @@ export default function AlarmListScreen(): ReactElement {
           label={isTestPending ? 'About to ring…' : 'Test alarm'}
           disabled={isTestPending || !canRing}
           onPress={test}
-          style={styles.test}
         />
       }
-      footer={
-        <>
-          <ErrorText message={error} />
-          <Button kind="primary" icon="plus" label="Add alarm" onPress={() => openAlarm('new')} />
-        </>
-      }
+      error={error}
+      footer={<Button kind="primary" icon="plus" label="Add alarm" onPress={() => openAlarm('new')} />}
     >
       <GestureHandlerRootView>
         <FlatList
@@ -78,7 +72,6 @@ export default function AlarmListScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  test: { flexShrink: 1, maxWidth: '55%', marginRight: -space.m },
   list: { flexGrow: 1, paddingHorizontal: space.l },
-  notices: { gap: space.s, paddingTop: space.s },
+  notices: { gap: space.s, paddingVertical: space.xs },
 });

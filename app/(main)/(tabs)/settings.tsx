@@ -1,34 +1,62 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '../../../src/components/button';
-import { SettingsForm } from '../../../src/components/pro/settings-form';
+import { ErrorText } from '../../../src/components/error-text';
 import { Row } from '../../../src/components/row';
 import { Screen } from '../../../src/components/screen';
-import { ErrorText, Section } from '../../../src/components/section';
+import { Section } from '../../../src/components/section';
+import {
+  FixedLevelSetting,
+  NotationSetting,
+  RingingSettings,
+} from '../../../src/components/settings/controls';
+import { Text } from '../../../src/components/text';
 import { useBilling } from '../../../src/hooks/use-billing';
-import { useLevelCheckRetake } from '../../../src/hooks/use-level-check-retake';
-import { usePro } from '../../../src/hooks/use-pro';
+import { useLevelCheckStart } from '../../../src/hooks/use-level-check-start';
+import { usePro, useProTerm } from '../../../src/hooks/use-pro';
 import { useSettings } from '../../../src/hooks/use-settings';
 
 export default function SettingsScreen(): ReactElement {
   const { settings, error, change } = useSettings();
-  const pro = usePro();
-  const retake = useLevelCheckRetake();
+  const { isPro, onUnlock } = usePro();
+  const term = useProTerm();
+  const retake = useLevelCheckStart();
   const billing = useBilling();
+  const form = { settings, onChange: change };
   return (
-    <Screen title="Settings" inTab footer={error && <ErrorText message={error} />}>
-      <SettingsForm {...pro} settings={settings} onChange={change} />
+    <Screen title="Settings" inTab error={error ?? retake.error}>
+      <RingingSettings {...form} />
       <Section title="Problems">
-        <Row label="Topics" icon="chevron-right" onPress={() => router.navigate('/topics')} />
-        <Row
-          label={retake.isUnderWay ? 'Resume level check' : 'Retake level check'}
-          icon={retake.isLocked ? 'lock' : 'chevron-right'}
-          onPress={retake.open}
-        />
+        <View>
+          <Row label="Topics" icon="chevron-right" onPress={() => router.navigate('/topics')} />
+          <Row
+            label={retake.isUnderWay ? 'Resume level check' : 'Retake level check'}
+            icon={retake.isLocked ? 'lock' : 'chevron-right'}
+            onPress={async () => (await retake.start()) && router.navigate('/level-check')}
+          />
+          {isPro ? (
+            <FixedLevelSetting {...form} />
+          ) : (
+            <Row label="Fixed level" icon="lock" onPress={onUnlock} />
+          )}
+        </View>
       </Section>
-      <Section title="Subscription" error={billing.error}>
-        <Row label={pro.isPro ? 'Pro is active' : 'Free plan'} icon="chevron-right" onPress={pro.onUnlock} />
+      <NotationSetting {...form} />
+      <Section title="Subscription">
+        <Row
+          label={isPro ? 'Pro is active' : 'Free plan'}
+          detail={term}
+          icon="chevron-right"
+          onPress={onUnlock}
+        />
+        <ErrorText message={billing.error} />
+        {billing.hasSucceeded && (
+          <Text role="status" aria-live="polite" color="right">
+            Your subscription is restored.
+          </Text>
+        )}
         <Button label="Restore purchases" disabled={billing.isBusy} onPress={billing.restore} />
       </Section>
     </Screen>

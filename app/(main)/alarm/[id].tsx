@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { RepeatPicker } from '../../../src/components/alarms/repeat-picker';
 import { SoundPicker } from '../../../src/components/alarms/sound-picker';
@@ -7,7 +7,6 @@ import { TimePicker } from '../../../src/components/alarms/time-picker';
 import { Button } from '../../../src/components/button';
 import { ConfirmDialog } from '../../../src/components/confirm-dialog';
 import { Screen } from '../../../src/components/screen';
-import { ErrorText } from '../../../src/components/section';
 import { Text } from '../../../src/components/text';
 import { TextField } from '../../../src/components/text-field';
 import { useAlarmForm } from '../../../src/hooks/use-alarm-form';
@@ -17,29 +16,21 @@ import { useLeaveGuard } from '../../../src/hooks/use-leave-guard';
 import { useSoundPreview } from '../../../src/hooks/use-sound-preview';
 import { useSounds } from '../../../src/hooks/use-sounds';
 
-const DOUBLE_TAP_MS = 300;
-
 export default function AlarmEditScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { form, isNew, isChanged, isDone, errors, saveError, wait, change, save, remove } = useAlarmForm(id);
-  const guard = useLeaveGuard(isChanged && !isDone);
+  const { form, isNew, isUnsaved, isDone, errors, saveError, wait, change, save, remove } = useAlarmForm(id);
+  const guard = useLeaveGuard(isUnsaved);
   const preview = useSoundPreview();
   const sounds = useSounds((soundId) => change({ soundId }));
-  const goBack = useGoBack();
-  useEffect(() => {
-    if (!isDone) return;
-    // The tab bar appears where Save was, and must not catch the second tap of a double tap.
-    const timer = setTimeout(goBack, DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [isDone, goBack]);
+  const goBack = useGoBack(isDone);
 
   return (
     <Screen
       title={isNew ? 'New alarm' : 'Edit alarm'}
       onBack={goBack}
+      error={saveError}
       footer={
         <>
-          <ErrorText message={saveError} />
           {wait && (
             <Text variant="label" color="accent" centered>
               Rings in {wait}

@@ -15,5 +15,5 @@ export function describeChange(
   if (after === MAX_LEVEL) return `${change} That is the top level.`;
   const next = Math.floor(after) + 1;
   const needed = Math.ceil((next - after) / RISE);
-  return `${change} ${needed} more right ${needed === 1 ? 'answer reaches' : 'answers reach'} level ${next}.`;
+  return `${change} Level ${next} is ${needed} right ${needed === 1 ? 'answer' : 'answers'} away.`;
 }

@@ -60,24 +60,3 @@ export function answerLevelCheck(answered: Omit<Answered, 'source'>): Rule {
 
 export const closeSummary: Rule = (records) =>
   records.levelCheck && isFinished(records.levelCheck) ? { ...records, levelCheck: null } : records;
-
-export const finishOnboarding: Rule = (records) => ({
-  ...records,
-  settings: { ...records.settings, onboarded: true },
-});
-
-/** Keeps the last topic. A check under way keeps its answers, and asks the rest within the new topics. */
-export function setTopicExcluded(topicId: TopicId, excluded: boolean): Rule {
-  return (records) => {
-    const topics = records.topics.map((topic) => (topic.id === topicId ? { ...topic, excluded } : topic));
-    if (topics.every((topic) => topic.excluded)) return records;
-
-    const check = records.levelCheck;
-    if (!check || isFinished(check)) return { ...records, topics };
-    const questions = planQuestions(
-      includedTopics({ topics }),
-      check.questions.slice(0, check.results.length),
-    );
-    return { ...records, topics, levelCheck: { ...check, questions } };
-  };
-}

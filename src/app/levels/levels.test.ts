@@ -5,15 +5,10 @@ import { ATTEMPT_SOURCES, TOPIC_IDS } from '../../database/vocabulary';
 import { pickTopic } from '../problems';
 import { recordAttempt } from './attempts';
 import { describeChange } from './describe-change';
-import {
-  answerLevelCheck,
-  closeSummary,
-  currentProblem,
-  setTopicExcluded,
-  startLevelCheck,
-} from './level-check';
+import { answerLevelCheck, closeSummary, currentProblem, startLevelCheck } from './level-check';
 import { answerAll, context, createLearner, mean, place } from './testing/learner';
 import { alarmLevel, includedTopics, internalLevelOf } from './topics';
+import { setTopicExcluded } from './topic-choice';
 
 const always = (...parts) => fc.assert(fc.property(...parts), { seed: 1, numRuns: 60 });
 const anyTopic = fc.constantFrom(...TOPIC_IDS);
@@ -130,8 +125,8 @@ test('the chosen order places simulated learners better than list order', () => 
 });
 
 test.each([
-  [false, 3.5, 3.75, 'Up from 3.5 to 3.75. 1 more right answer reaches level 4.'],
-  [false, 3.5, 3.25, 'Down from 3.5 to 3.25. 3 more right answers reach level 4.'],
+  [false, 3.5, 3.75, 'Up from 3.5 to 3.75. Level 4 is 1 right answer away.'],
+  [false, 3.5, 3.25, 'Down from 3.5 to 3.25. Level 4 is 3 right answers away.'],
   [false, 10, 10, 'Your level stays at 10. That is the top level.'],
   [true, 3, 3, "A test alarm doesn't change your level."],
 ])('describes a change: test %s, %s to %s', (isTest, startingInternalLevel, after, words) => {

@@ -1,8 +1,7 @@
 import type { TrainingTemplate } from '../../database/schemas';
-import { nameLengthError, tidyName } from '../../utils/text';
+import { isSameName, nameLengthError, tidyName } from '../../utils/text';
 import type { Core, EditResult } from '../core';
-
-export type Setup = Pick<TrainingTemplate, 'topicId' | 'level' | 'count'>;
+import type { Setup } from './setup';
 
 export async function saveTemplate(
   core: Core,
@@ -10,10 +9,11 @@ export async function saveTemplate(
   { topicId, level, count }: Setup,
 ): Promise<EditResult> {
   const name = tidyName(typedName);
-  const isTaken = (templates: TrainingTemplate[]): boolean => templates.some((other) => other.name === name);
+  const isTaken = (templates: TrainingTemplate[]): boolean =>
+    templates.some((other) => isSameName(other.name, name));
   if (name === '') return { ok: false, message: 'Give the template a name.' };
   const message = isTaken(core.store.getState().records.templates)
-    ? 'A template has that name.'
+    ? 'Another template has that name.'
     : nameLengthError(name);
   if (message) return { ok: false, message };
   return core.edit((records, { newId }) =>

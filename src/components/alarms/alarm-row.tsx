@@ -1,5 +1,5 @@
 import { memo, useRef, useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { nextRingTime } from '../../app/alarms/next-ring';
@@ -7,8 +7,9 @@ import { summariseRepeat } from '../../app/alarms/repeat';
 import type { Alarm } from '../../database/schemas';
 import { formatTime, formatWait } from '../../utils/time-format';
 import { Button } from '../button';
+import { Tappable } from '../tappable';
 import { Text } from '../text';
-import { PRESSED_OPACITY, space, useColors } from '../theme';
+import { space, useColors } from '../theme';
 import { Toggle } from '../toggle';
 
 interface Props {
@@ -55,15 +56,15 @@ export const AlarmRow = memo(function AlarmRow(props: Props): ReactElement {
       )}
     >
       <View style={[styles.row, { backgroundColor: colors.board, borderColor: colors.rule }]}>
-        <Pressable
+        <Tappable
           role="button"
-          aria-label={[time, repeat, alarm.label, status].filter(Boolean).join(', ')}
+          aria-label={[time, alarm.label, repeat, status].filter(Boolean).join(', ')}
           accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
           onAccessibilityAction={({ nativeEvent }) =>
             nativeEvent.actionName === 'delete' && onDelete(alarm.id)
           }
           onPress={() => wasDragged.current || onOpen(alarm.id)}
-          style={({ pressed }) => [styles.words, pressed && { opacity: PRESSED_OPACITY }]}
+          style={styles.words}
         >
           <Text variant="clock" color={isLive ? 'chalk' : 'faint'} numberOfLines={1} adjustsFontSizeToFit>
             {time}
@@ -77,7 +78,7 @@ export const AlarmRow = memo(function AlarmRow(props: Props): ReactElement {
               {status}
             </Text>
           </View>
-        </Pressable>
+        </Tappable>
         <Toggle
           label={`Alarm at ${time}`}
           isOn={alarm.enabled}

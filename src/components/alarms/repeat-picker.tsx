@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { DAY_NAMES, MONDAY_FIRST, REPEAT_NAMES, repeatDays, type Repeat } from '../../app/alarms/repeat';
 import { Chips } from '../chips';
 import { Section } from '../section';
+import { space } from '../theme';
 
 const TYPES = Object.entries(REPEAT_NAMES).map(([value, label]) => ({
   value: value as Repeat['repeatType'],
@@ -37,7 +39,9 @@ export function RepeatPicker({ repeat, error, onChange }: Props): ReactElement {
         onPress={(repeatType) => onChange({ repeatType, days })}
       />
       {repeat.repeatType !== 'once' && (
-        <Chips label="Days" options={DAYS} columns={5} selected={days} onPress={toggleDay} />
+        <View style={{ marginTop: space.s }}>
+          <Chips label="Days" options={DAYS} columns={5} selected={days} onPress={toggleDay} />
+        </View>
       )}
     </Section>
   );

@@ -46,8 +46,11 @@ export function SoundPicker(props: Props): ReactElement {
         ))}
         <Row
           label={isImporting ? 'Reading the file…' : 'Choose file…'}
-          detail={Platform.OS === 'ios' ? 'An iPhone plays only the first 29 seconds.' : undefined}
-          icon={isLocked ? 'lock' : 'folder'}
+          detail={
+            Platform.OS === 'ios' ? 'An iPhone plays only the first 29 seconds' : 'Up to 30 minutes long'
+          }
+          mark="folder"
+          icon={isLocked ? 'lock' : undefined}
           onPress={onChooseFile}
         />
       </View>

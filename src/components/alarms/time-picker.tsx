@@ -1,10 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
-import { Platform, Pressable, StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { formatTime, timeOfDay } from '../../utils/time-format';
+import { Tappable } from '../tappable';
 import { Text } from '../text';
-import { outline, PRESSED_OPACITY, space, useColors } from '../theme';
+import { outline, space, useColors } from '../theme';
 import type { TimePickerProps } from './time-picker-props';
 
 /** Wheels in the page on iOS; on Android, the time as a button that opens the system's clock dial. */
@@ -22,20 +23,16 @@ export function TimePicker({ time, uses24Hours, onChange }: TimePickerProps): Re
   }
   const shown = formatTime(time, uses24Hours);
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={`Time, ${shown}`}
       onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: uses24Hours })}
-      style={({ pressed }) => [
-        styles.button,
-        { borderColor: colors.line },
-        pressed && { opacity: PRESSED_OPACITY },
-      ]}
+      style={[styles.button, { borderColor: colors.line }]}
     >
       <Text variant="clock" centered>
         {shown}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

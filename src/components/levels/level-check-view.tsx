@@ -1,71 +1,43 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { startingLevels } from '../../app/levels/level-check';
 import type { LevelCheck } from '../../database/schemas';
-import type { LogNotation, Problem } from '../../database/vocabulary';
+import type { Problem } from '../../database/vocabulary';
 import { Button } from '../button';
-import { ProblemCaption } from '../ringing/problem-caption';
+import { RunNotice } from '../run-notice';
 import { Screen } from '../screen';
-import { ErrorText } from '../section';
 import { Solver } from '../solver/solver';
-import { Text } from '../text';
-import { space } from '../theme';
-import { LevelMeter, Steps } from './level-meter';
+import type { AnswerOptions } from '../solver/use-answer';
+import { StartingLevels } from './starting-levels';
 
-interface Props {
+interface Props extends Omit<AnswerOptions, 'problem'> {
   check: LevelCheck;
   /** Null after the last answer. */
   problem: Problem | null;
-  notation: LogNotation;
   error: string | null;
-  submit: (input: string) => void;
-  skip: () => void;
-  close: () => void;
+  onSkip: () => void;
+  onClose: () => void;
   onBack: () => void;
 }
 
-/** The questions, then the summary. Closing the summary clears the check. */
+/** The questions, then the summary. */
 export function LevelCheckView(props: Props): ReactElement {
-  const { check, problem, notation, error, submit, skip, close, onBack } = props;
-  const { questions, results } = check;
+  const { check, problem, error, onSkip, onClose, onBack, ...answering } = props;
+  if (!problem) return <StartingLevels {...{ check, error, onClose }} />;
 
-  if (!problem) {
-    const footer = (
-      <>
-        <ErrorText message={error} />
-        <Button kind="primary" label="Continue" onPress={close} />
-      </>
-    );
-    return (
-      <Screen title="Starting levels" footer={footer}>
-        <Text color="faint">
-          {`${results.filter(Boolean).length} of ${questions.length} right. From here, each level follows your answers to alarms.`}
-        </Text>
-        {[...startingLevels(check)].map(([topicId, level]) => (
-          <LevelMeter key={topicId} topicId={topicId} internalLevel={level} />
-        ))}
-      </Screen>
-    );
-  }
-
-  const notice = (
-    <>
-      <View style={{ paddingHorizontal: space.l, paddingBottom: space.xs }}>
-        <Steps label="Questions answered" value={results.length} count={questions.length} />
-        <ErrorText message={error} />
-      </View>
-      <ProblemCaption problem={problem} />
-    </>
-  );
+  const answered = check.results.length;
+  const count = check.questions.length;
   return (
     <Screen
       fills
-      title={`${results.length + 1} of ${questions.length}`}
+      title={`${answered + 1} of ${count}`}
       onBack={onBack}
-      action={<Button kind="quiet" label="I don't know" onPress={skip} />}
+      action={<Button kind="quiet" label="I don't know" onPress={onSkip} />}
     >
-      <Solver key={problem.seed} problem={problem} notation={notation} notice={notice} onSubmit={submit} />
+      <Solver
+        {...answering}
+        problem={problem}
+        notice={<RunNotice {...{ problem, answered, count, error }} />}
+      />
     </Screen>
   );
 }

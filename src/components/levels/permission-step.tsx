@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { Button } from '../button';
 import { EmptyState } from '../empty-state';
 import { Screen } from '../screen';
-import { ErrorText } from '../section';
 
 interface Props {
   error: string | null;
@@ -11,14 +10,9 @@ interface Props {
 }
 
 export function PermissionStep({ error, onAsk }: Props): ReactElement {
-  const footer = (
-    <>
-      <ErrorText message={error} />
-      <Button kind="primary" label="Allow alarms" onPress={onAsk} />
-    </>
-  );
+  const footer = <Button kind="primary" label="Allow alarms" onPress={onAsk} />;
   return (
-    <Screen title="Let it ring" footer={footer}>
+    <Screen title="Let it ring" error={error} footer={footer}>
       <EmptyState
         icon="bell"
         title="Alarms and notifications"

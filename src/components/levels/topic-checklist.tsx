@@ -5,7 +5,6 @@ import { TOPIC_IDS, topicExample, topicName, type LogNotation, type TopicId } fr
 import { Formula } from '../formula/formula';
 import { Row } from '../row';
 import { Screen } from '../screen';
-import { ErrorText } from '../section';
 import { Text } from '../text';
 
 interface Props {
@@ -27,15 +26,9 @@ export function TopicChecklist({
   message,
   onToggle,
 }: Props): ReactElement {
-  const below = (message || footer) && (
-    <>
-      <ErrorText message={message} />
-      {footer}
-    </>
-  );
   return (
-    <Screen title={title} onBack={onBack} footer={below}>
-      <Text color="faint">Alarms ask only the topics that you tick.</Text>
+    <Screen title={title} onBack={onBack} error={message} footer={footer}>
+      <Text color="faint">Your alarm rings until you solve a problem from the topics that you tick.</Text>
       <View>
         {TOPIC_IDS.map((id) => (
           <Row

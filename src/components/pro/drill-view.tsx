@@ -1,61 +1,53 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { LogNotation, Problem } from '../../database/vocabulary';
+import type { Drill } from '../../app/practice/drill';
 import { Button } from '../button';
-import { EmptyState } from '../empty-state';
 import { Formula } from '../formula/formula';
-import { ProblemCaption } from '../ringing/problem-caption';
+import { Icon } from '../icon';
+import { RunNotice } from '../run-notice';
 import { Screen } from '../screen';
 import { Solver } from '../solver/solver';
-import { Text } from '../text';
-import { MIN_TARGET, space } from '../theme';
+import type { AnswerOptions } from '../solver/use-answer';
+import { Text, TextGrowth } from '../text';
+import { space, textGrowth } from '../theme';
+import { Score } from './score';
 
-interface Props {
-  source: 'practice' | 'training';
-  count: number;
-  problem: Problem | null;
-  results: boolean[];
-  verdict: boolean | null;
-  notation: LogNotation;
-  onSubmit: (input: string) => void;
+interface Props extends Omit<AnswerOptions, 'problem'> {
+  drill: Drill;
+  hasUnsavedChanges: boolean;
   onNext: () => void;
   onClose: () => void;
 }
 
-export function DrillView({
-  source,
-  count,
-  problem,
-  results,
-  verdict,
-  notation,
-  onSubmit,
-  onNext,
-  onClose,
-}: Props): ReactElement {
-  if (!problem) {
-    return (
-      <Screen title="Score" footer={<Button kind="primary" label="Done" onPress={onClose} />}>
-        <EmptyState icon="award" title={`${results.filter(Boolean).length} of ${count} right`} />
-      </Screen>
-    );
-  }
+export function DrillView({ drill, hasUnsavedChanges, onNext, onClose, ...answering }: Props): ReactElement {
+  const { source, setup, problem, results, verdict } = drill;
+  const error = hasUnsavedChanges ? "Couldn't save your answers. Free some space." : null;
+  if (!problem) return <Score {...{ setup, results, error }} onDone={onClose} />;
+
+  const color = verdict ? 'right' : 'wrong';
   const revealed = (
-    <View style={styles.revealed}>
-      <Text role="alert" variant="heading" centered color={verdict ? 'right' : 'wrong'}>
-        {verdict ? 'Correct' : 'Not quite. The answer is'}
-      </Text>
-      <Formula formula={problem.answer} fontSize={26} maxHeight={90} />
-      <Button kind="primary" label="Next" onPress={onNext} />
-    </View>
+    <TextGrowth value={textGrowth.tight}>
+      <View role="alert" aria-live="polite" style={styles.verdict}>
+        <Icon name={verdict ? 'check-circle' : 'x-circle'} color={color} size={36} />
+        <Text variant="heading" color={color}>
+          {verdict ? 'Correct' : 'Not quite'}
+        </Text>
+        <Text color="faint">The answer is</Text>
+        <Formula formula={problem.answer} fontSize={26} maxHeight={90} />
+      </View>
+      <Button kind="primary" label="Next" onPress={onNext} style={styles.next} />
+    </TextGrowth>
   );
-  const number = results.length + Number(verdict === null);
+  const answered = results.length;
+  const count = source === 'training' ? setup.count : undefined;
+  const title = count ? `${verdict === null ? answered + 1 : answered} of ${count}` : 'Practice';
   return (
-    <Screen fills title={source === 'practice' ? 'Practice' : `${number} of ${count}`} onBack={onClose}>
+    <Screen fills title={title} onBack={onClose}>
       <Solver
-        {...{ problem, notation, onSubmit }}
-        notice={<ProblemCaption problem={problem} />}
+        {...answering}
+        problem={problem}
+        notice={<RunNotice {...{ problem, answered, count, error }} />}
         cover={verdict === null ? undefined : revealed}
       />
     </Screen>
@@ -63,12 +55,6 @@ export function DrillView({
 }
 
 const styles = StyleSheet.create({
-  // Next stays clear of where Submit was, so that a double tap cannot skip the answer.
-  revealed: {
-    flexGrow: 1,
-    justifyContent: 'flex-end',
-    gap: space.m,
-    padding: space.l,
-    paddingBottom: MIN_TARGET + space.xl,
-  },
+  verdict: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.s, padding: space.m },
+  next: { marginHorizontal: space.m, marginBottom: space.s },
 });

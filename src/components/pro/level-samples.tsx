@@ -13,13 +13,12 @@ import { Text } from '../text';
 
 const LEVELS = Array.from({ length: MAX_LEVEL }, (_, index) => index + 1);
 
-export function LevelSamples({
-  topicId,
-  notation,
-}: {
+interface Props {
   topicId: TopicId;
   notation: LogNotation;
-}): ReactElement[] {
+}
+
+export function LevelSamples({ topicId, notation }: Props): ReactElement[] {
   return LEVELS.map((level) => (
     <Section key={level} title={`Level ${level}`}>
       <Text color="faint">{describeLevel(topicId, level)}</Text>

@@ -1,47 +1,60 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import type { Setup } from '../../app/practice/templates';
-import { MAX_LEVEL, MIN_LEVEL, TOPIC_IDS, topicName, type TopicId } from '../../app/problems';
-import { RANGES } from '../../app/setting-ranges';
+import { SETUP_RANGES, type Setup } from '../../app/practice/setup';
+import { describeLevel, TOPIC_IDS, topicName, type TopicId } from '../../app/problems';
 import { Chips } from '../chips';
+import { Section } from '../section';
 import { Stepper } from '../stepper';
 
-const TOPICS = TOPIC_IDS.map((value) => ({ value, label: topicName(value) }));
+const SHORT_NAMES: Record<TopicId, string> = {
+  polynomial: 'Polynomial',
+  substitution: 'Substitution',
+  byParts: 'By parts',
+  trigExp: 'Trigonometric',
+  double: 'Double',
+  polar: 'Polar',
+  triple: 'Triple',
+  determinant: 'Determinants',
+};
+const TOPICS = TOPIC_IDS.map((value) => ({ value, label: SHORT_NAMES[value], spoken: topicName(value) }));
 
-export function TopicPicker({
-  topicId,
-  onChange,
-}: {
+interface TopicProps {
   topicId: TopicId;
   onChange: (id: TopicId) => void;
-}): ReactElement {
+}
+
+export function TopicPicker({ topicId, onChange }: TopicProps): ReactElement {
   return <Chips label="Topic" options={TOPICS} columns={2} selected={topicId} onPress={onChange} />;
 }
 
-interface Props {
+interface SetupProps {
   setup: Setup;
   hasCount?: boolean;
   onChange: (setup: Setup) => void;
 }
 
-export function SetupPicker({ setup, hasCount, onChange }: Props): ReactElement {
+export function SetupPicker({ setup, hasCount, onChange }: SetupProps): ReactElement {
   return (
-    <>
+    <Section title="Topic">
       <TopicPicker topicId={setup.topicId} onChange={(topicId) => onChange({ ...setup, topicId })} />
-      <Stepper
-        label="Level"
-        value={setup.level}
-        range={[MIN_LEVEL, MAX_LEVEL]}
-        onChange={(level) => onChange({ ...setup, level })}
-      />
-      {hasCount && (
+      <View>
         <Stepper
-          label="Count"
-          value={setup.count}
-          range={RANGES.trainingCount}
-          onChange={(count) => onChange({ ...setup, count })}
+          label="Level"
+          detail={describeLevel(setup.topicId, setup.level)}
+          value={setup.level}
+          range={SETUP_RANGES.level}
+          onChange={(level) => onChange({ ...setup, level })}
         />
-      )}
-    </>
+        {hasCount && (
+          <Stepper
+            label="Count"
+            value={setup.count}
+            range={SETUP_RANGES.count}
+            onChange={(count) => onChange({ ...setup, count })}
+          />
+        )}
+      </View>
+    </Section>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { describeChange } from '../../app/levels/describe-change';
 import type { RingSession } from '../../database/schemas';
@@ -7,9 +7,7 @@ import { EmptyState } from '../empty-state';
 import { LevelMeter } from '../levels/level-meter';
 import { Notice } from '../notice';
 import { Screen } from '../screen';
-
-/** Done appears where Submit was, so it lets the second tap of a double tap pass. */
-const DOUBLE_TAP_MS = 600;
+import { Text } from '../text';
 
 interface Props {
   session: RingSession;
@@ -19,19 +17,12 @@ interface Props {
 }
 
 export function GoodMorning({ session, internalLevel, hasUnsavedChanges, onDone }: Props): ReactElement {
-  const [isReady, setIsReady] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsReady(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
   return (
-    <Screen
-      title="Good morning"
-      footer={<Button kind="primary" label="Done" disabled={!isReady} onPress={onDone} />}
-    >
-      {hasUnsavedChanges && <Notice message="The alarm is off, but this answer couldn't be saved." />}
-      <EmptyState icon="sun" title="Solved" hint={describeChange(session, internalLevel)} />
+    <Screen title="Good morning" footer={<Button kind="primary" label="Done" onPress={onDone} />}>
+      {hasUnsavedChanges && <Notice message="This answer couldn't be saved." />}
+      <EmptyState icon="sun" title="Solved" hint="No more re-rings." />
       <LevelMeter topicId={session.topicId} internalLevel={internalLevel} />
+      <Text>{describeChange(session, internalLevel)}</Text>
     </Screen>
   );
 }

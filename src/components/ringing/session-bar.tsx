@@ -6,8 +6,8 @@ import type { RingSession } from '../../database/schemas';
 import { Button } from '../button';
 import { ConfirmDialog } from '../confirm-dialog';
 import { Icon } from '../icon';
-import { Text } from '../text';
-import { MIN_TARGET, space } from '../theme';
+import { Text, TextGrowth } from '../text';
+import { MIN_TARGET, space, textGrowth, useColors } from '../theme';
 import { Countdown } from './countdown';
 
 interface Props {
@@ -20,6 +20,7 @@ interface Props {
 export function SessionBar({ session, onLowerLevel, onGiveUp }: Props): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const { state, nextRingAt, rules } = session;
+  const { line } = useColors();
   const minutes = state === 'solving' ? rules.solveLimitMinutes : rules.reRingMinutes;
   return (
     <View style={styles.bar}>
@@ -30,29 +31,35 @@ export function SessionBar({ session, onLowerLevel, onGiveUp }: Props): ReactEle
           <Countdown key={nextRingAt} until={nextRingAt} minutes={minutes} />
         )}
       </View>
-      {offersLowerLevel(session) ? (
-        <View style={styles.ways}>
-          <Button
-            kind="quiet"
-            label="Lower level"
-            disabled={!canLowerLevel(session)}
-            onPress={onLowerLevel}
-            style={styles.way}
-          />
-          {canGiveUp(session) && (
+      <TextGrowth value={textGrowth.tight}>
+        {offersLowerLevel(session) ? (
+          <View style={styles.ways}>
             <Button
               kind="quiet"
-              label="Give up for today"
-              onPress={() => setIsConfirming(true)}
+              repeats
+              label="Lower level"
+              disabled={!canLowerLevel(session)}
+              onPress={onLowerLevel}
               style={styles.way}
             />
-          )}
-        </View>
-      ) : (
-        <Text variant="heading" style={styles.title} numberOfLines={1}>
-          Solve to stop it
-        </Text>
-      )}
+            {canGiveUp(session) && (
+              <>
+                <View style={[styles.divider, { backgroundColor: line }]} />
+                <Button
+                  kind="quiet"
+                  label="Give up for today"
+                  onPress={() => setIsConfirming(true)}
+                  style={styles.way}
+                />
+              </>
+            )}
+          </View>
+        ) : (
+          <Text role="heading" aria-level={1} variant="heading" style={styles.title}>
+            Solve to turn it off
+          </Text>
+        )}
+      </TextGrowth>
       {isConfirming && (
         <ConfirmDialog
           title="Give up for today?"
@@ -68,9 +75,16 @@ export function SessionBar({ session, onLowerLevel, onGiveUp }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: MIN_TARGET, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.s },
+  bar: {
+    minHeight: MIN_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.s,
+    marginTop: space.xs,
+  },
   mark: { width: MIN_TARGET, alignItems: 'center' },
   title: { flex: 1, marginLeft: space.s },
-  ways: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  ways: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  divider: { width: 1, height: space.xl },
   way: { flexShrink: 1, paddingHorizontal: space.xs + 2, paddingVertical: 0 },
 });

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { RingSession } from '../../database/schemas';
 import { formatTime, timeOfDay } from '../../utils/time-format';
+import { Tappable } from '../tappable';
 import { Text } from '../text';
-import { outline, PRESSED_OPACITY, space, useColors } from '../theme';
+import { outline, space, textGrowth, useColors } from '../theme';
 
 interface Props {
   session: RingSession;
@@ -21,32 +22,28 @@ export function StopPanel({ session, uses24Hours, onStop }: Props): ReactElement
   return (
     <View style={styles.panel}>
       <View>
-        <Text role="heading" variant="clock" centered>
+        <Text role="heading" aria-level={2} variant="clock" centered>
           {time(rangAt)}
         </Text>
         {label !== '' && (
-          <Text variant="heading" centered numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          <Text variant="heading" centered numberOfLines={2} maxFontSizeMultiplier={textGrowth.tight}>
             {label}
           </Text>
         )}
-        <Text color="faint" centered aria-live="polite" maxFontSizeMultiplier={1.3}>
+        <Text color="faint" centered aria-live="polite" maxFontSizeMultiplier={textGrowth.tight}>
           {nextRingAt === null ? `Ring ${ringCount}` : `Silenced. Rings again at ${time(nextRingAt)}.`}
         </Text>
       </View>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={action}
-        onPress={() => onStop()}
-        style={({ pressed }) => [
-          styles.stop,
-          { backgroundColor: colors.action, borderColor: colors.onAction },
-          pressed && { opacity: PRESSED_OPACITY },
-        ]}
+        onPress={onStop}
+        style={[styles.stop, { backgroundColor: colors.action, borderColor: colors.onAction }]}
       >
         <Text variant="title" color="onAction">
           {action}
         </Text>
-      </Pressable>
+      </Tappable>
     </View>
   );
 }

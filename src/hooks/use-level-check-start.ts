@@ -1,25 +1,25 @@
 import { router } from 'expo-router';
 
-import type { EditResult } from '../app/core';
 import { isFinished, isRetakeLocked, startLevelCheck } from '../app/levels/level-check';
 import { core } from '../app/wiring';
 import { useAppState } from './use-app-state';
+import { useEdit } from './use-edit';
 
-export interface LevelCheckRetake {
+interface LevelCheckStart {
   isLocked: boolean;
   isUnderWay: boolean;
-  open: () => void;
-  /** Starts the check without leaving the screen. */
-  start: () => Promise<EditResult>;
+  error: string | null;
+  /** Starts the check, or opens the Paywall. Says whether a check is now under way. */
+  start: () => Promise<boolean>;
 }
 
-export function useLevelCheckRetake(): LevelCheckRetake {
+export function useLevelCheckStart(): LevelCheckStart {
   const isUnderWay = useAppState(({ records: { levelCheck } }) => !!levelCheck && !isFinished(levelCheck));
   const isLocked = useAppState(({ records }) => isRetakeLocked(records, core.now())) && !isUnderWay;
-  const start = (): Promise<EditResult> => core.edit(startLevelCheck);
-  const open = (): void => {
+  const { error, run } = useEdit();
+  const start = async (): Promise<boolean> => {
     if (isLocked) router.navigate('/paywall');
-    else void start().then(() => router.navigate('/level-check'));
+    return !isLocked && run(core.edit(startLevelCheck));
   };
-  return { isLocked, isUnderWay, open, start };
+  return { isLocked, isUnderWay, error, start };
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { topicName } from '../../app/problems';
-import type { Problem } from '../../database/vocabulary';
-import { Text } from '../text';
+import { topicName } from '../app/problems';
+import type { Problem } from '../database/vocabulary';
+import { Text } from './text';
 
 export function ProblemCaption({ problem }: { problem: Problem }): ReactElement {
   return (

@@ -1,1 +1,0 @@
-export { MAX_LEVEL, RANGES } from '../database/vocabulary';

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { isSameSetup, type Setup } from '../../app/practice/setup';
+import { topicName } from '../../app/problems';
+import type { TrainingTemplate } from '../../database/schemas';
+import { Button } from '../button';
+import { Row } from '../row';
+import { Section } from '../section';
+
+interface Props {
+  templates: TrainingTemplate[];
+  /** A template with these values is ticked. */
+  setup: Setup;
+  onLoad: (setup: Setup) => void;
+  onDelete: (id: string) => void;
+}
+
+export function TemplateList({ templates, setup, onLoad, onDelete }: Props): ReactElement | null {
+  if (templates.length === 0) return null;
+  return (
+    <Section title="Templates">
+      <View>
+        {templates.map(({ id, name, ...saved }) => (
+          <Row
+            key={id}
+            role="radio"
+            checked={isSameSetup(saved, setup)}
+            label={name}
+            detail={`${topicName(saved.topicId)}, level ${saved.level}, count ${saved.count}`}
+            onPress={() => onLoad(saved)}
+            trailing={
+              <Button
+                kind="quiet"
+                iconOnly
+                icon="trash-2"
+                label={`Delete ${name}`}
+                onPress={() => onDelete(id)}
+              />
+            }
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,5 @@
+import { useAppState } from './use-app-state';
+
+export function useCanRing(): boolean {
+  return useAppState(({ permission }) => permission === 'granted');
+}

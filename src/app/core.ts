@@ -3,13 +3,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { openDatabase, type Database } from '../database/database';
 import type { KeyValueStore } from '../database/key-value-store';
-import { DEFAULT_RECORDS, itemKey, type Records } from '../database/records';
+import { DEFAULT_RECORDS, type Records } from '../database/records';
 import { withSystemAlarmIds } from './alarms/alarm-rules';
 import type { Rule } from './context';
-import { catchUp } from './ring/catch-up';
-import { reconcile } from './ring/reconcile';
-import { isOpen } from './ring/session';
-import { wantedAlarms } from './ring/wanted-alarms';
+import { catchUp, withTouch } from './ring/catch-up';
+import { isFinished, isOpen } from './ring/session';
+import { withStandInSession } from './ring/stand-in-session';
+import { linkToSystem } from './ring/system-link';
 import type { Permission, Scheduler, SchedulerState } from './scheduler/scheduler';
 
 export interface AppState {
@@ -48,6 +48,14 @@ export interface Core extends Omit<Services, 'storage'> {
   database(): Database | null;
 }
 
+interface CaughtUp {
+  /** Null when the system could not be read. */
+  system: SchedulerState | null;
+  before: Records;
+  /** Shown together with the records that the step ends on. */
+  publish: Partial<AppState>;
+}
+
 const SAVE_FAILED = "Couldn't save. Free some space on this device and try again.";
 const SESSION_OPEN = 'Solve the ringing alarm first.';
 
@@ -60,6 +68,7 @@ export function createCore({ storage, scheduler, now, newId }: Services): Core {
     hasSchedulerFault: false,
     greetedSessionId: null,
   }));
+  const link = linkToSystem(scheduler, now);
   let database: Database | null = null;
   let queue: Promise<unknown> = Promise.resolve();
 
@@ -69,15 +78,13 @@ export function createCore({ storage, scheduler, now, newId }: Services): Core {
     return result;
   }
 
-  const inspect = (): Promise<SchedulerState | null> => scheduler.inspect().catch(() => null);
-
   async function load(): Promise<Pick<AppState, 'status' | 'records'>> {
     const { status, records } = store.getState();
     if (database || isOpen(records.session)) return { status, records };
     const opened = await openDatabase(storage, now()).catch(() => ({ status: 'unreadable' as const }));
     if (opened.status !== 'ready') return { status: opened.status, records };
     database = opened.database;
-    return { status: opened.status, records: opened.records };
+    return { status: opened.status, records: withStandInSession(opened.records, records) };
   }
 
   /** The records as stored, or null if they could not be. */
@@ -94,37 +101,54 @@ export function createCore({ storage, scheduler, now, newId }: Services): Core {
   async function keep(records: Records, more?: Partial<AppState>): Promise<void> {
     const saved = await save(records);
     store.setState({ records: saved ?? records, hasUnsavedChanges: !saved, ...more });
+    // Removing needs no space, and keeps a restart from finding the session still open.
+    if (!saved && isFinished(records.session)) await database?.dropStaleSession(records).catch(() => {});
   }
 
-  async function align(system: SchedulerState): Promise<boolean> {
+  async function align(system: SchedulerState | null): Promise<void> {
     const { records, hasUnsavedChanges } = store.getState();
-    const { held, hasFailed } = await reconcile(scheduler, system, {
-      wanted: wantedAlarms(records, now()),
-      shouldSound: records.session?.state === 'ringing',
-      isUnreadable: (alarmId) => !database || records.damagedKeys.includes(itemKey('alarms', alarmId)),
-    });
-    // Until it is stored, the journal is the only durable trace of a ring. An entry that stays is skipped later.
-    if (!hasUnsavedChanges && system.journal.length > 0) {
-      await scheduler.acknowledge(system.journal.map(({ id }) => id)).catch(() => {});
-    }
-    const withIds = withSystemAlarmIds(records, held);
+    const standing = !database ? 'unreadable' : hasUnsavedChanges ? 'unsaved' : 'stored';
+    const { held, hasFailed } = await link.align(system, records, standing);
+    const withIds = held ? withSystemAlarmIds(records, held) : records;
     if (withIds !== records) await keep(withIds);
-    return !hasFailed;
+    if (hasFailed !== store.getState().hasSchedulerFault) store.setState({ hasSchedulerFault: hasFailed });
   }
 
-  function step<T>(change: (records: Records, publish: Partial<AppState>) => Promise<T>): Promise<T> {
-    return inTurn(async () => {
-      const { status, records } = await load();
-      const system = await inspect();
-      const isSessionLost = !database || records.damagedKeys.includes('session');
-      const current = system ? catchUp(records, system, isSessionLost, now()) : records;
-      const result = await change(current, { status, ...(system && { permission: system.permission }) });
-      store.setState({ hasSchedulerFault: !system || !(await align(system)) });
-      return result;
-    });
+  async function caughtUp(): Promise<CaughtUp> {
+    const { status, records } = await load();
+    const system = await link.inspect();
+    if (!system) return { system, before: records, publish: { status, hasSchedulerFault: true } };
+    const isSessionLost = !database || records.damagedKeys.includes('session');
+    const before = catchUp(records, system, isSessionLost, now());
+    return { system, before, publish: { status, permission: system.permission } };
   }
 
   const apply = (rule: Rule, records: Records): Records => rule(records, { now: now(), newId });
+
+  async function sync(): Promise<void> {
+    const { system, before, publish } = await caughtUp();
+    await keep(before, publish);
+    if (system) await align(system);
+  }
+
+  async function act(rule: Rule): Promise<void> {
+    const { system, before, publish } = await caughtUp();
+    // An unread journal may hold a touch, so without it no session counts as abandoned.
+    const records = apply(rule, system ? before : withTouch(before, now()));
+    const isJustSolved = isOpen(before.session) && records.session?.state === 'solved';
+    await keep(records, isJustSolved ? { ...publish, greetedSessionId: records.session?.id } : publish);
+    await align(system);
+  }
+
+  async function edit(rule: Rule): Promise<EditResult> {
+    const { system, before, publish } = await caughtUp();
+    const isRinging = isOpen(before.session);
+    const saved = isRinging ? null : await save(apply(rule, before));
+    if (saved) store.setState({ records: saved, hasUnsavedChanges: false, ...publish });
+    else await keep(before, publish);
+    await align(system);
+    return saved ? { ok: true } : { ok: false, message: isRinging ? SESSION_OPEN : SAVE_FAILED };
+  }
 
   return {
     store,
@@ -132,20 +156,9 @@ export function createCore({ storage, scheduler, now, newId }: Services): Core {
     now,
     newId,
     database: () => database,
-    sync: () => step(keep),
-    act: (rule) =>
-      step((before, publish) => {
-        const records = apply(rule, before);
-        const isJustSolved = isOpen(before.session) && records.session?.state === 'solved';
-        return keep(records, isJustSolved ? { ...publish, greetedSessionId: records.session?.id } : publish);
-      }),
-    edit: (rule) =>
-      step(async (before, publish): Promise<EditResult> => {
-        const isRinging = isOpen(before.session);
-        const saved = isRinging ? null : await save(apply(rule, before));
-        await keep(saved ?? before, publish);
-        return saved ? { ok: true } : { ok: false, message: isRinging ? SESSION_OPEN : SAVE_FAILED };
-      }),
+    sync: () => inTurn(sync),
+    act: (rule) => inTurn(() => act(rule)),
+    edit: (rule) => inTurn(() => edit(rule)),
     note: (rule) => inTurn(() => keep(apply(rule, store.getState().records))),
   };
 }

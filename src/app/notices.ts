@@ -31,11 +31,16 @@ const RECORD_NAMES: Record<string, string> = {
   settings: 'your settings',
   entitlement: 'your subscription status',
   levelCheck: 'a level check',
+  format: 'the version of your data',
+  damagedKeys: 'the list of damaged data',
+  transaction: 'the last change',
 };
 
 function describeDamage(keys: string[]): string {
-  const names = new Set(keys.map((key) => RECORD_NAMES[key.split('/')[0] ?? ''] ?? "an alarm's progress"));
-  return `Damaged data was set aside: ${[...names].join(', ')}. Please check it and set it again.`;
+  const kinds = keys.map((key) => key.split('/')[0] ?? '');
+  const names = new Set(kinds.map((kind) => RECORD_NAMES[kind] ?? "an alarm's progress"));
+  const untilDismissed = kinds.includes('alarms') ? ' That alarm still rings until you dismiss this.' : '';
+  return `Damaged data was set aside: ${[...names].join(', ')}. Please check it and set it again.${untilDismissed}`;
 }
 
 /** All that the user should know before trusting the alarms, the gravest first. */

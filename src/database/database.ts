@@ -1,4 +1,4 @@
-import type { GenericSchema } from 'valibot';
+import { number, type GenericSchema } from 'valibot';
 
 import {
   appendToHistory,
@@ -16,10 +16,13 @@ import { createTransactions, TRANSACTION_KEY, transactionSchema, type Writes } f
 
 export const FORMAT_VERSION = 1;
 const FORMAT_KEY = 'format';
+const SET_ASIDE_KEY = /^damaged\/[^/]+\/(.+)$/;
 
 export interface Database {
   /** Stores what changed, and `unsavedHistory`, all or not at all. One call at a time. */
   save(records: Records): Promise<void>;
+  /** Removes the stored session unless it is this one, which works on a full disk. The next save stores it. */
+  dropStaleSession(records: Records): Promise<void>;
   /** Sealed pages are numbered from 0, oldest first, and never change. */
   sealedPageCount(): number;
   readSealedPage(index: number): Promise<HistoryPage>;
@@ -58,7 +61,7 @@ export async function openDatabase(store: KeyValueStore, now: number): Promise<O
   housekeeping.delete(TRANSACTION_KEY);
   transaction?.forEach(([key, text]) => texts.set(key, text));
 
-  const format = Number(texts.get(FORMAT_KEY));
+  const format = parseOrSetAside(FORMAT_KEY, number()) ?? 0;
   if (format > FORMAT_VERSION) return { status: 'newer' };
   if (format !== FORMAT_VERSION) housekeeping.set(FORMAT_KEY, String(FORMAT_VERSION));
 
@@ -89,14 +92,30 @@ export async function openDatabase(store: KeyValueStore, now: number): Promise<O
       saved = nextValues;
       history = appended.end;
     },
+    async dropStaleSession({ session }) {
+      if (!saved.has('session') || saved.get('session') === session) return;
+      await store.removeItem('session');
+      saved.delete('session');
+    },
     sealedPageCount: () => history.sealedPages,
     readSealedPage: async (index) => parsePage(await readText(sealedPageKey(index))),
     readOpenPage: () => parsePage(history.openPage),
     readCache: async (name, schema) => parseRecord(schema, await readText(`cache/${name}`)),
     writeCache: (name, value) => store.setItem(`cache/${name}`, JSON.stringify(value)),
   };
-  const reported = damagedKeys.length > 0 && { damagedKeys: [...records.damagedKeys, ...damagedKeys] };
-  return { status: 'ready', database, records: { ...records, ...reported } };
+  return { status: 'ready', database, records: withDamage(records, damagedKeys, keys) };
+}
+
+/** Reports the keys, and keeps their loss from reaching any other record. */
+function withDamage(records: Records, damaged: string[], storedKeys: readonly string[]): Records {
+  if (damaged.length === 0) return records;
+  // The list is what keeps a damaged alarm ringing, so a lost one is rebuilt from what was set aside.
+  const earlier = damaged.includes('damagedKeys')
+    ? storedKeys.flatMap((key) => SET_ASIDE_KEY.exec(key)?.[1] ?? [])
+    : records.damagedKeys;
+  // Onboarding again would overwrite the topics and their levels.
+  const settings = damaged.includes('settings') ? { ...records.settings, onboarded: true } : records.settings;
+  return { ...records, settings, damagedKeys: [...earlier, ...damaged] };
 }
 
 function changes(before: Map<string, unknown>, after: Map<string, unknown>): Writes {

@@ -59,6 +59,12 @@ export function switchAlarm(id: string, enabled: boolean): Rule {
   });
 }
 
+export function switchOffIfOnce(alarms: Alarm[], id: string): Alarm[] {
+  return alarms.map((alarm) =>
+    alarm.id === id && alarm.repeatType === 'once' ? { ...alarm, enabled: false } : alarm,
+  );
+}
+
 export function removeAlarm(id: string): Rule {
   return (records) => ({ ...records, alarms: records.alarms.filter((alarm) => alarm.id !== id) });
 }

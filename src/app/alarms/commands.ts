@@ -1,25 +1,35 @@
 import { SECOND } from '../../utils/time';
+import type { Rule } from '../context';
 import type { Core, EditResult } from '../core';
 import { alarmErrors, putAlarm, removeAlarm, switchAlarm, type AlarmForm } from './alarm-rules';
 
 const TEST_DELAY = 5 * SECOND;
 
+const NOT_TAKEN =
+  "Saved, but the system didn't take the change, so alarms may not ring as listed. Try again.";
+
+/** Succeeds only once the system has the change too, since the app may never run again before the ring. */
+export async function editAlarms(core: Core, rule: Rule): Promise<EditResult> {
+  const result = await core.edit(rule);
+  return result.ok && core.store.getState().hasSchedulerFault ? { ok: false, message: NOT_TAKEN } : result;
+}
+
 export async function saveAlarm(core: Core, id: string, form: AlarmForm): Promise<EditResult> {
   const { days, label } = alarmErrors(form);
   const message = days ?? label;
-  return message ? { ok: false, message } : core.edit(putAlarm(id, form));
+  return message ? { ok: false, message } : editAlarms(core, putAlarm(id, form));
 }
 
 export function setAlarmEnabled(core: Core, id: string, enabled: boolean): Promise<EditResult> {
-  return core.edit(switchAlarm(id, enabled));
+  return editAlarms(core, switchAlarm(id, enabled));
 }
 
 export function deleteAlarm(core: Core, id: string): Promise<EditResult> {
-  return core.edit(removeAlarm(id));
+  return editAlarms(core, removeAlarm(id));
 }
 
 export function startTestAlarm(core: Core): Promise<EditResult> {
-  return core.edit((records, { now }) => ({
+  return editAlarms(core, (records, { now }) => ({
     ...records,
     ringLog: { ...records.ringLog, testAt: now + TEST_DELAY },
   }));

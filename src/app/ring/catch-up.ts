@@ -3,12 +3,13 @@ import type { Records } from '../../database/records';
 import type { Alarm } from '../../database/schemas';
 import { MINUTE } from '../../utils/time';
 import { timeOfDay } from '../../utils/time-format';
+import { switchOffIfOnce } from '../alarms/alarm-rules';
 import { alarmLevel, includedTopics, internalLevelOf } from '../levels/topics';
 import { pickTopic } from '../problems';
 import type { ArmedAlarm, JournalEntry, SchedulerState } from '../scheduler/scheduler';
 import { DEFAULT_SOUND_ID } from '../sounds/catalogue';
 import { applyEvent } from './apply-event';
-import type { RingEvent } from './session';
+import { isOpen, type RingEvent } from './session';
 
 /** How many acknowledged entries are remembered, in case the system delivers one again. */
 const REMEMBERED_ENTRIES = 100;
@@ -47,22 +48,34 @@ export function catchUp(
   return applyEvent(records, { type: 'observed', isSounding: system.ringId !== null }, now);
 }
 
+/** Notes that the sleeper was there at this time, which puts off the end of an open session. */
+export function withTouch(records: Records, at: number): Records {
+  const { session } = records;
+  return isOpen(session) && at > session.touchedAt
+    ? { ...records, session: { ...session, touchedAt: at } }
+    : records;
+}
+
 function replay(records: Records, entry: JournalEntry, armed: ArmedAlarm[]): Records {
   const { type, at, payload } = entry;
-  if (type !== 'rang') return applyEvent(records, { type }, at);
+  if (type !== 'rang') {
+    const { session } = records;
+    // A stop can reach the journal after the next ring has begun, and must not end that one.
+    if (!isOpen(session) || at >= session.rangAt) return applyEvent(records, { type }, at);
+    return withTouch(records, at);
+  }
   if (payload.role === 'followUp') return applyEvent(records, { type: 'followUpRang' }, at);
 
   const rung = applyEvent(records, alarmRang(records, entry), at);
   if (payload.role === 'test') return withoutTest(rung);
-  const alarms = rung.alarms.map((alarm) =>
-    alarm.id === payload.alarmId && isSpent(alarm, at, armed) ? { ...alarm, enabled: false } : alarm,
-  );
-  return { ...rung, alarms };
+  const alarm = rung.alarms.find(({ id }) => id === payload.alarmId);
+  return alarm && isOwnRing(alarm, at, armed)
+    ? { ...rung, alarms: switchOffIfOnce(rung.alarms, alarm.id) }
+    : rung;
 }
 
 /** A ring left over from before an edit must not switch off the "once" alarm that took its place. */
-function isSpent(alarm: Alarm, rangAt: number, armed: ArmedAlarm[]): boolean {
-  if (alarm.repeatType !== 'once') return false;
+function isOwnRing(alarm: Alarm, rangAt: number, armed: ArmedAlarm[]): boolean {
   const { hour, minute } = timeOfDay(rangAt);
   const { systemAlarmIds } = alarm;
   const hasLeftTheSystem = systemAlarmIds.length > 0 && !armed.some(({ id }) => systemAlarmIds.includes(id));

@@ -16,6 +16,8 @@ export interface Plan {
 export interface Reconciled {
   /** The wanted alarms that the system now holds. */
   held: ArmedAlarm[];
+  /** Those that it holds besides. */
+  left: ArmedAlarm[];
   hasFailed: boolean;
 }
 
@@ -60,11 +62,16 @@ export async function reconcile(
     system.permission === 'granted' &&
     failedOwners.has('followUp') &&
     !system.armed.some(({ payload }) => payload.role === 'followUp');
-  const outcomes = await Promise.allSettled([
+  const [ending, cancelling] = await Promise.allSettled([
     system.ringId !== null && !plan.shouldSound && !isUnguarded && scheduler.endRing(system.ringId),
     obsolete.length > 0 && scheduler.cancelAll(obsolete.map(({ id }) => id)),
   ]);
 
   const failedToArm = system.permission === 'granted' && failedOwners.size > 0;
-  return { held, hasFailed: failedToArm || outcomes.some(({ status }) => status === 'rejected') };
+  const failedToCancel = cancelling.status === 'rejected';
+  return {
+    held,
+    left: [...spare].filter((armed) => failedToCancel || !obsolete.includes(armed)),
+    hasFailed: failedToArm || failedToCancel || ending.status === 'rejected',
+  };
 }

@@ -38,6 +38,11 @@ export function isOpen(session: RingSession | null): session is RingSession & { 
   return session?.state === 'ringing' || session?.state === 'silenced' || session?.state === 'solving';
 }
 
+/** Ended by the sleeper, not by the clock. */
+export function isFinished(session: RingSession | null): session is RingSession {
+  return session?.state === 'solved' || session?.state === 'gaveUp';
+}
+
 export const effectiveLevel = ({ baseLevel, levelOffset }: RingSession): number => baseLevel + levelOffset;
 
 export const offersLowerLevel = ({ ringCount }: RingSession): boolean => ringCount >= 2;

@@ -118,7 +118,9 @@ export function createLocalScheduler({ now, newId, play }: Options): LocalSchedu
     for (;;) {
       const entry = earliest();
       if (ring && ring.endsAt <= Math.min(now(), entry?.dueAt ?? Infinity)) {
-        armFollowUp(ring.payload, addMinutes(ring.endsAt, ring.payload.reRingMinutes), ring.stopAt);
+        // The app moves `stopAt` when the sleeper answers during the ring.
+        const stopAt = Math.max(ring.stopAt, ...followUps().map(({ payload }) => payload.stopAt ?? 0));
+        armFollowUp(ring.payload, addMinutes(ring.endsAt, ring.payload.reRingMinutes), stopAt);
         setRing(null);
       } else if (entry && entry.dueAt <= now()) {
         comeDue(entry);

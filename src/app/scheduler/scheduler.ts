@@ -60,6 +60,8 @@ export interface SchedulerState {
   permission: Permission;
   /** Only what the system really holds. */
   armed: ArmedAlarm[];
+  /** It also holds alarms that it was told to drop, and would not. */
+  hasStrays?: boolean;
   /** The ring that is sounding now. */
   ringId: string | null;
   /** Entries not yet acknowledged, oldest first. */

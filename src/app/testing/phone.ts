@@ -5,32 +5,26 @@ import { saveAlarm } from '../alarms/commands';
 import { createCore } from '../core';
 import { comeOnScreen } from '../lifecycle';
 import { submitAnswer } from '../ring/commands';
-import { createLocalScheduler } from '../scheduler/local-scheduler';
+import { createLocalPhone } from '../scheduler/testing/local-phone';
 
 /** A phone on a controlled clock: storage and a Scheduler that outlive the app, and the app, which can be killed. */
-export function createPhone({ at = '2027-01-06T06:00', stored = {} } = {}) {
-  let clock = new Date(at).getTime();
+export function createPhone({ at = '2027-01-06T06:00', stored = {}, createSystem = createLocalPhone } = {}) {
+  const system = createSystem({ at });
+  const { scheduler, now } = system;
   let lastId = 0;
-  const now = () => clock;
   const newId = () => `id-${++lastId}`;
   const storage = createMemoryStore(stored);
-  /** Every sound that started, with its time. */
-  const rings = [];
-  const scheduler = createLocalScheduler({
-    now,
-    newId,
-    play(sound) {
-      phone.sound = sound;
-      if (sound) rings.push({ at: clock, sound });
-    },
-  });
+  const tellApp = () => phone.core?.sync();
 
   const phone = {
+    system,
     storage,
     scheduler,
-    rings,
+    rings: system.rings,
     now,
-    sound: null,
+    get sound() {
+      return system.sound();
+    },
     /** Null while the app is dead. */
     core: null,
     get state() {
@@ -55,22 +49,14 @@ export function createPhone({ at = '2027-01-06T06:00', stored = {} } = {}) {
     },
     /** Lets real time pass. A running app hears of everything that the system does. */
     async wait(minutes) {
-      const until = clock + minutes * MINUTE;
-      do {
-        clock = Math.max(clock, Math.min(until, scheduler.nextDueAt() ?? until));
-        scheduler.advance();
-        await phone.core?.sync();
-      } while (clock < until);
+      await system.advance(minutes * MINUTE, tellApp);
+      await tellApp();
     },
-    waitUntil: (time) => phone.wait((new Date(time).getTime() - clock) / MINUTE),
-    async moveClock(minutes) {
-      clock += minutes * MINUTE;
-      scheduler.clockChanged();
-      await phone.core?.sync();
-    },
+    waitUntil: (time) => phone.wait((new Date(time).getTime() - now()) / MINUTE),
+    moveClock: (minutes) => system.moveClock(minutes * MINUTE).then(tellApp),
     async press(control: 'stop' | 'silence') {
-      scheduler[control]();
-      await phone.core?.sync();
+      await system[control]();
+      await tellApp();
     },
     async addAlarm(form) {
       const id = newId();

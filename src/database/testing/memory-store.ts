@@ -1,6 +1,6 @@
 import { OPEN_PAGE_KEY, countSealedPages, parsePage, sealedPageKey } from '../history-pages';
 
-/** AsyncStorage in a Map. Set `failsReads` or `failsWrites` to make it refuse. */
+/** AsyncStorage in a Map. Set `failsReads` or `failsWrites` to make it refuse, the second as a full disk does. */
 export function createMemoryStore(initial = {}) {
   const texts = new Map<string, string>(Object.entries(initial));
   const refuseIf = (fails) => {
@@ -23,7 +23,6 @@ export function createMemoryStore(initial = {}) {
       texts.set(key, value);
     },
     async removeItem(key) {
-      refuseIf(store.failsWrites);
       texts.delete(key);
     },
   };

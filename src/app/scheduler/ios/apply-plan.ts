@@ -1,8 +1,9 @@
 import { addMinutes } from '../../../utils/time';
+import { dueTime } from '../due-time';
 import type { IosModule } from '../native-module';
 import type { Ledger } from './ledger';
 import { isFollowUp, planSlots, slotKey } from './plan';
-import type { Snapshot } from './slot';
+import type { Slot, Snapshot } from './slot';
 
 export interface Failures {
   /** Alarms that the system would not take, by id, each with the reason. */
@@ -31,24 +32,39 @@ export async function applyPlan(
   const failures: Failures = { refused: new Map(), stuck: [] };
   const waiting = snapshot.slots.filter(({ id }) => snapshot.held.includes(id) && !ledger.spent.includes(id));
   const idsByKey = new Map(waiting.map((slot) => [slotKey(slot), slot.id]));
-  const kept = new Set(ringSlotIds(ledger, snapshot.held));
+  const planned = planSlots(ledger.alarms, ledger.seenUntil).map((slot) => ({ ...slot, key: slotKey(slot) }));
+  const kept = [
+    ...ringSlotIds(ledger, snapshot.held),
+    ...planned.flatMap(({ key }) => idsByKey.get(key) ?? []),
+  ];
+  // Ids without a slot are strays: AlarmKit's alarms can outlive an install.
+  const obsolete = new Set([...snapshot.held, ...snapshot.slots.map(({ id }) => id)]);
+  kept.forEach((id) => obsolete.delete(id));
 
-  for (const { neededBy, ...slot } of planSlots(ledger.alarms, ledger.seenUntil)) {
-    const key = slotKey(slot);
-    const id = idsByKey.get(key) ?? newId();
+  const dueAt = ({ trigger }: Pick<Slot, 'trigger'>): number => dueTime(trigger, ledger.seenUntil);
+  async function disarm(id: string): Promise<void> {
+    obsolete.delete(id);
+    await native.disarm(id).catch((error: unknown) => failures.stuck.push(error));
+  }
+
+  for (const { neededBy, key, ...slot } of planned) {
+    if (idsByKey.has(key)) continue;
+    const id = newId();
+    const replaced = waiting.filter((old) => obsolete.has(old.id) && dueAt(old) === dueAt(slot));
     try {
-      if (!idsByKey.has(key)) await native.arm(JSON.stringify({ id, ...slot }));
+      await native.arm(JSON.stringify({ id, ...slot }));
       idsByKey.set(key, id);
-      kept.add(id);
+      // At once, because two alarms at one moment mute each other.
+      for (const old of replaced) await disarm(old.id);
     } catch (error) {
+      const standIn = isFollowUp(slot) && replaced.find(isFollowUp);
+      if (standIn) obsolete.delete(standIn.id);
       // Any other slot is tried again at the next chance.
-      if (neededBy) failures.refused.set(neededBy, error);
+      else if (neededBy) failures.refused.set(neededBy, error);
     }
   }
 
-  // Ids without a slot are strays: AlarmKit's alarms can outlive an install.
-  for (const id of new Set([...snapshot.held, ...snapshot.slots.map((slot) => slot.id)])) {
-    if (!kept.has(id)) await native.disarm(id).catch((error: unknown) => failures.stuck.push(error));
-  }
+  // After a refusal the plan is made again, and may want some of these.
+  if (failures.refused.size === 0) for (const id of [...obsolete]) await disarm(id);
   return failures;
 }

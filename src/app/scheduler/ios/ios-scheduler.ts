@@ -1,5 +1,6 @@
 import { createChangeListeners } from '../change-listeners';
 import type { IosModule, Phone } from '../native-module';
+import { readFresh } from '../read-fresh';
 import type { Scheduler, SchedulerState } from '../scheduler';
 import { applyPlan, type Failures } from './apply-plan';
 import { catchUp, soundingRingId, type Ledger } from './ledger';
@@ -26,7 +27,7 @@ export function createIosScheduler(native: IosModule, phone: Phone): Scheduler {
   }
 
   async function sync(change?: Change): Promise<Outcome> {
-    const snapshot: Snapshot = JSON.parse(await native.read());
+    const snapshot: Snapshot = JSON.parse(await readFresh(() => native.read(), phone.now));
     const ledger = catchUp(snapshot, phone.now(), phone.newId);
     const { permission } = snapshot;
 
@@ -48,7 +49,10 @@ export function createIosScheduler(native: IosModule, phone: Phone): Scheduler {
     if (permission !== 'granted') return { state: { ...state, armed: [] }, refused: new Map(), stuck: [] };
 
     const failures = await applyPlan(native, snapshot, ledger, phone.newId);
-    if (failures.refused.size === 0) return { state: { ...state, armed: ledger.alarms }, ...failures };
+    if (failures.refused.size === 0) {
+      const strays = failures.stuck.length > 0 && { hasStrays: true };
+      return { state: { ...state, armed: ledger.alarms, ...strays }, ...failures };
+    }
     const rest = await sync((next) => {
       next.alarms = next.alarms.filter(({ id }) => !failures.refused.has(id));
     });
@@ -63,16 +67,18 @@ export function createIosScheduler(native: IosModule, phone: Phone): Scheduler {
 
   async function cancelAll(ids: string[]): Promise<void> {
     if (ids.length === 0) return;
-    const { stuck } = await inTurn((ledger) => {
+    const { refused, stuck } = await inTurn((ledger) => {
       ledger.alarms = ledger.alarms.filter(({ id }) => !ids.includes(id));
     });
-    if (stuck.length > 0) throw stuck[0];
+    // An alarm that shared a slot with these needs its own now.
+    const [error] = [...stuck, ...refused.values()];
+    if (error) throw error;
   }
 
   return {
     async schedule(trigger, payload) {
       const id = phone.newId();
-      const { refused } = await inTurn((ledger, { permission }) => {
+      const { refused, stuck } = await inTurn((ledger, { permission }) => {
         if (permission !== 'granted') throw new Error('Alarms are not allowed.');
         if (trigger.kind === 'instant' && trigger.at <= ledger.seenUntil) {
           throw new RangeError('That time has passed.');
@@ -80,6 +86,8 @@ export function createIosScheduler(native: IosModule, phone: Phone): Scheduler {
         ledger.alarms.push({ id, trigger, payload });
       });
       if (refused.has(id)) throw refused.get(id);
+      // The slot that would not go may mute this one.
+      if (payload.role === 'alarm' && stuck.length > 0) throw stuck[0];
       return id;
     },
     cancel: (id) => cancelAll([id]),

@@ -110,6 +110,8 @@ export function catchUp(snapshot: Snapshot, now: number, newId: () => string): L
   if (ring && (snapshot.alerting.includes(ring.slotId) || !snapshot.held.includes(ring.slotId))) {
     ring.isAwaited = false;
   }
+  // After the clock is set back, the same reading rings again and must count again.
+  if (ring && ring.at > now + MINUTE) ring.at = now;
   return {
     ...ledger,
     alarms: ledger.alarms.flatMap(keepAhead),

@@ -53,12 +53,12 @@ function guardTrigger(alarm: Trigger, minutes: number, at: number, now: number):
 
 /** Most urgent first, in case the system runs out of room. */
 export function planSlots(alarms: ArmedAlarm[], now: number): PlannedSlot[] {
-  // Alarms due together share one slot. A weekly one owns it, because it outlasts the others.
+  // Alarms due together share one slot. A weekly one owns it, because it outlasts the others. Among equals the
+  // newest does, so that an edit is armed while the alarm that it replaces is still there.
   const owners = new Map<number, ArmedAlarm>();
   for (const alarm of alarms.filter((each) => !isFollowUp(each))) {
     const due = dueTime(alarm.trigger, now);
-    const outlasts = alarm.trigger.kind === 'weekly' && owners.get(due)?.trigger.kind !== 'weekly';
-    if (!owners.has(due) || outlasts) owners.set(due, alarm);
+    if (alarm.trigger.kind === 'weekly' || owners.get(due)?.trigger.kind !== 'weekly') owners.set(due, alarm);
   }
   const takeOverAfter = (instant: number): number =>
     Math.min(...[...owners.keys()].filter((due) => due > instant)) - CLEARANCE;

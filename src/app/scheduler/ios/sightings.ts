@@ -1,10 +1,14 @@
 // AlarmKit reports no rings, so they are worked out from due times, alerts and stops.
-import { MINUTE } from '../../../utils/time';
+import { addMinutes, MINUTE } from '../../../utils/time';
 import { dueTime } from '../due-time';
 import type { Ledger } from './ledger';
+import { isFollowUp } from './plan';
 import type { Slot, Snapshot, Stop } from './slot';
 
 export type Sighting = { at: number; slot: Slot } | { at: number; stop: Stop };
+
+const isKnown = ({ id }: Slot, { ring, alerting, spent }: Ledger): boolean =>
+  ring?.slotId === id || alerting.includes(id) || spent.includes(id);
 
 function dueTimes(slot: Slot, ledger: Ledger, snapshot: Snapshot, now: number): number[] {
   const isWeekly = slot.trigger.kind === 'weekly';
@@ -25,15 +29,26 @@ function dueTimes(slot: Slot, ledger: Ledger, snapshot: Snapshot, now: number): 
   return times;
 }
 
-function ringTimes(slot: Slot, ledger: Ledger, snapshot: Snapshot, now: number): number[] {
-  const times = dueTimes(slot, ledger, snapshot, now);
-  const isKnown = [ledger.ring?.slotId, ...ledger.alerting, ...ledger.spent].includes(slot.id);
+/** When a slot was stopped or seen alerting although today's clock and zone say that it has not rung. */
+function surpriseAt(slot: Slot, ledger: Ledger, snapshot: Snapshot, now: number): number | undefined {
   const stop = snapshot.stops.find(({ slotId }) => slotId === slot.id);
   const provenAt = stop?.at ?? (snapshot.alerting.includes(slot.id) ? now : undefined);
-  if (isKnown || provenAt === undefined || times.some((at) => at <= provenAt)) return times;
-  // It rang although today's clock and zone say otherwise, so one of them has changed since.
-  const laterWeeks = slot.trigger.kind === 'weekly' ? times.filter((at) => at > provenAt + MINUTE) : [];
-  return [provenAt, ...laterWeeks];
+  if (provenAt === undefined || isKnown(slot, ledger)) return undefined;
+  const explains = (at: number): boolean =>
+    at <= provenAt && provenAt < addMinutes(at, slot.payload.abandonMinutes);
+  return dueTimes(slot, ledger, snapshot, now).some(explains) ? undefined : provenAt;
+}
+
+function ringTimes(slot: Slot, ledger: Ledger, snapshot: Snapshot, now: number): number[] {
+  const times = dueTimes(slot, ledger, snapshot, now);
+  // A guard that rang shows that its alarm did, so that a change of clock or zone is no way out.
+  const mayHaveRung = slot.trigger.kind === 'weekly' || !snapshot.held.includes(slot.id);
+  const needsGuards = !isFollowUp(slot) && mayHaveRung && times.length === 0 && !isKnown(slot, ledger);
+  const witnesses = needsGuards ? snapshot.slots.filter(({ group }) => group === slot.group) : [slot];
+  const rangAt = Math.min(...witnesses.flatMap((each) => surpriseAt(each, ledger, snapshot, now) ?? []));
+  if (rangAt === Infinity) return times;
+  const laterWeeks = slot.trigger.kind === 'weekly' ? times.filter((at) => at > rangAt + MINUTE) : [];
+  return [rangAt, ...laterWeeks];
 }
 
 /** Every ring and stop since the ledger was last brought up to date, oldest first. */

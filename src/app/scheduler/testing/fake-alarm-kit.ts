@@ -35,6 +35,8 @@ export function createFakeAlarmKit({ now, heard }: Surroundings, onAlertsChanged
     /** How many times `schedule` and `cancel` were called. */
     changes: 0,
     alarms,
+    /** The id of every alert that has begun. */
+    started: [] as string[],
     alertingIds: () => alerting().map(([id]) => id),
     sound: () => alerting().at(-1)?.[1].sound ?? null,
 
@@ -63,23 +65,26 @@ export function createFakeAlarmKit({ now, heard }: Surroundings, onAlertsChanged
 
     nextEventAt() {
       const times = [...alarms.values()].map(({ dueAt, alertedAt }) =>
-        alertedAt === null ? dueAt + kit.lateness : alertedAt + ALERT_LENGTH,
+        Math.min(dueAt + kit.lateness, (alertedAt ?? Infinity) + ALERT_LENGTH),
       );
       return times.length > 0 ? Math.min(...times) : null;
     },
     runDueEvents() {
       for (const [id, { alertedAt }] of alerting()) if (alertedAt + ALERT_LENGTH <= now()) kit.endAlert(id);
-      const due = [...alarms.values()].filter(({ dueAt }) => dueAt + kit.lateness <= now());
-      for (const alarm of due) {
+      const due = [...alarms].filter(([, { dueAt }]) => dueAt + kit.lateness <= now());
+      for (const [id, alarm] of due) {
+        kit.started.push(id);
         alarm.alertedAt = now();
-        alarm.dueAt = alarm.trigger.kind === 'weekly' ? dueTime(alarm.trigger, now()) : Infinity;
+        const isWeekly = alarm.trigger.kind === 'weekly';
+        alarm.dueAt = isWeekly ? dueTime(alarm.trigger, Math.max(now(), alarm.dueAt)) : Infinity;
       }
       // Alarms that start together mute each other.
-      if (due.length === 1) heard(due[0].sound);
+      if (due.length === 1) heard(due[0][1].sound);
       if (due.length > 0) onAlertsChanged();
     },
     clockChanged() {
       for (const alarm of alarms.values()) {
+        if (alarm.alertedAt > now()) alarm.alertedAt = now();
         if (alarm.dueAt > now() && alarm.dueAt !== Infinity) alarm.dueAt = dueTime(alarm.trigger, now());
       }
       kit.runDueEvents();

@@ -98,13 +98,18 @@ function createIosSystem(surroundings: Surroundings) {
     },
   };
 
+  const device = {
+    now,
+    newId,
+    notificationPermission: async () => 'denied' as const,
+    async requestNotifications() {},
+  };
+
   return {
-    scheduler: createIosScheduler(native, {
-      now,
-      newId,
-      notificationPermission: async () => 'denied',
-      async requestNotifications() {},
-    }),
+    scheduler: createIosScheduler(native, device),
+    /** The TypeScript half of another run of the app, over `module`. */
+    createScheduler: (module: IosModule) => createIosScheduler(module, device),
+    slots: () => store.slots,
     sound: alarmKit.sound,
     nextEventAt: alarmKit.nextEventAt,
     runDueEvents: alarmKit.runDueEvents,

@@ -1,0 +1,75 @@
+// The wire between one run of the app and its phone, on which a move's mishap strikes.
+import { MINUTE } from '../../../utils/time';
+
+/** The longest that a stop takes to reach the journal. */
+export const LATENESS = 2 * MINUTE;
+
+const never = () => new Promise(() => {});
+
+/** `suspend` lets time pass while the app waits for a call to return. */
+export function createWire({ methods, now, suspend }) {
+  const delivered = new Map();
+  let calls = 0;
+  let reportDeath;
+
+  async function pass(name: string, call: () => Promise<unknown>, canFail: boolean) {
+    if (wire.isDead) return never();
+    const { mishap } = wire;
+    const turn = calls++ === mishap?.call ? mishap.type : null;
+    const fails = canFail && (turn === 'callFails' || methods[mishap?.method] === name);
+    if (fails || (turn && turn !== 'callFails')) wire.hasStruck = true;
+
+    if (turn === 'killedBefore') return die();
+    if (fails && !mishap.takesEffect) throw new Error('The system failed.');
+    const result = await call();
+    if (turn === 'killedAfter') return die();
+    if (fails) throw new Error('The system failed.');
+    if (turn === 'suspendedAfter') await suspend(mishap.seconds);
+    return result;
+  }
+
+  function die() {
+    wire.isDead = true;
+    reportDeath();
+    return never();
+  }
+
+  const tap = (target, names: string[], canFail: boolean) => ({
+    ...target,
+    ...Object.fromEntries(
+      names.map((name) => [name, (...args) => pass(name, () => target[name](...args), canFail)]),
+    ),
+  });
+
+  function deliver(journal) {
+    journal.forEach((entry) => delivered.set(entry.id, entry));
+    if (wire.mishap?.type === 'journalArrivesTwice')
+      return [...[...delivered.values()].slice(-20), ...journal];
+    if (wire.mishap?.type !== 'stopsArriveLate') return journal;
+    const arrived = journal.filter(({ type, at }) => type === 'rang' || Math.abs(now() - at) > LATENESS);
+    if (arrived.length < journal.length) wire.hasStruck = true;
+    return arrived;
+  }
+
+  const wire = {
+    mishap: null,
+    /** Whether this move's mishap kept the app from seeing or doing something. */
+    hasStruck: false,
+    isDead: false,
+    death: new Promise((resolve) => (reportDeath = resolve)),
+    begin(mishap) {
+      Object.assign(wire, { mishap, hasStruck: false });
+      calls = 0;
+    },
+    tapStorage: (storage) => tap(storage, ['setItem', 'removeItem'], false),
+    tapSystem: (system) => tap(system, methods, true),
+    tapJournal: (scheduler) => ({
+      ...scheduler,
+      async inspect() {
+        const state = await scheduler.inspect();
+        return { ...state, journal: deliver(state.journal) };
+      },
+    }),
+  };
+  return wire;
+}

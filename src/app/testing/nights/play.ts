@@ -1,0 +1,191 @@
+// Plays each move on a night, and tells the expectations what the sleeper now believes.
+import assert from 'node:assert/strict';
+
+import * as fc from 'fast-check';
+
+import { setTimeZone } from '../../../utils/testing/time-zone';
+import { DAY, MINUTE, SECOND } from '../../../utils/time';
+import { NEW_ALARM } from '../../alarms/alarm-rules';
+import { deleteAlarm, editAlarms, saveAlarm, setAlarmEnabled, startTestAlarm } from '../../alarms/commands';
+import { saveDraft, send, submitAnswer } from '../../ring/commands';
+import { changeSettings } from '../../settings';
+import { nights } from './moves';
+import { createNight, isShown } from './night';
+
+/** `isThere` finds the change in the stored records, and `expect` is called once it does. */
+async function change(night, command, isThere, expect) {
+  const look = (records) => isThere(records) && (expect(), true);
+  const { result, isStored, isClean } = await night.run(command, look);
+  if (!result?.ok) return;
+  night.tally('edits');
+  assert(isStored, '5: a confirmed edit is not stored');
+  assert(!(isClean && night.session.mustBeOpen()), '2: an edit was allowed during a session');
+  if (night.isAllowed) night.alarms.promise();
+}
+
+/** For a control of the Ringing screen, which is there only while a session is shown. */
+const onRingingScreen = (move) => async (night, fields) => {
+  const session = (await night.look())?.session;
+  if (isShown(session)) await move(night, session, fields);
+};
+
+const find = (records, id: string) => records.alarms.find((alarm) => alarm.id === id);
+
+const MOVES = {
+  sleepUntilRing: (night) => night.wait(DAY, { untilRing: true }),
+  wait: (night, { seconds }) => night.wait(seconds * SECOND),
+  stop: (night) => night.press('stop'),
+  silence: (night) => night.press('silence'),
+  open: (night) => night.open(),
+  kill: (night) => night.kill(),
+
+  stopInApp: onRingingScreen((night) => night.run((core) => send(core, 'stopped'), night.touch)),
+  lowerLevel: onRingingScreen((night) => night.run((core) => send(core, 'lowered'), night.touch)),
+  type: onRingingScreen((night, { problem }) =>
+    night.run((core) => saveDraft(core, problem.seed, { text: '1+', cursor: 2 }).then(core.sync)),
+  ),
+
+  answer: onRingingScreen(async (night, { id, problem }, { isRight, taps }) => {
+    const input = isRight ? problem.answerExpr : `1+(${problem.answerExpr})`;
+    const { isStored, isClean } = await night.run(
+      (core) => Promise.all(Array.from({ length: taps }, () => submitAnswer(core, problem.seed, input))),
+      ({ session }, { isSure }) => {
+        const isTaken = isRight ? session?.state === 'solved' : session?.problem.seed !== problem.seed;
+        night.touch({ session }, { isSure });
+        if (session?.id !== id || !isTaken) return false;
+        night.tally(isRight ? 'right answers' : 'wrong answers');
+        if (!session.isTest) night.history.add(problem, isRight);
+        if (isRight) night.session.end({ hasSeenAll: isSure });
+        else night.session.touch({ isSure });
+        return true;
+      },
+    );
+    assert(isStored || !isClean || !night.session.mustBeOpen(), '5: an answer was not taken');
+  }),
+
+  giveUp: onRingingScreen((night, { id }) =>
+    night.run(
+      (core) => send(core, 'gaveUp'),
+      ({ session }, { isSure }) => {
+        night.touch({ session }, { isSure });
+        if (session?.id !== id || session.state !== 'gaveUp') return false;
+        night.tally('give-ups');
+        night.session.checkGiveUp(session.rules.giveUpAfter);
+        night.session.end({ hasSeenAll: isSure });
+        return true;
+      },
+    ),
+  ),
+
+  async setAlarm(night, { slot, inMinutes, repeatType }) {
+    if (!(await night.look())) return;
+    const id = `alarm-${slot}`;
+    const due = new Date(night.phone.now() + inMinutes * MINUTE);
+    const days = repeatType === 'custom' ? [due.getDay(), (due.getDay() + 1) % 7] : [];
+    const time = { hour: due.getHours(), minute: due.getMinutes() };
+    const form = { ...NEW_ALARM, ...time, repeatType, days, label: night.newLabel() };
+    await change(
+      night,
+      (core) => saveAlarm(core, id, form),
+      (records) => find(records, id)?.label === form.label,
+      () => night.alarms.put(id, { ...form, enabled: true }),
+    );
+  },
+
+  async switchAlarm(night, { slot }) {
+    const id = `alarm-${slot}`;
+    const records = await night.look();
+    if (!records || !find(records, id) || isShown(records.session)) return;
+    const enabled = !find(records, id).enabled;
+    await change(
+      night,
+      (core) => setAlarmEnabled(core, id, enabled),
+      (stored) => find(stored, id).enabled === enabled,
+      () => night.alarms.put(id, { ...night.alarms.get(id), enabled }),
+    );
+  },
+
+  async deleteAlarm(night, { slot }) {
+    if (!(await night.look())) return;
+    const id = `alarm-${slot}`;
+    await change(
+      night,
+      (core) => deleteAlarm(core, id),
+      (records) => !find(records, id),
+      () => night.alarms.remove(id),
+    );
+  },
+
+  async setRules(night, { type, ...rules }) {
+    if (!(await night.look())) return;
+    await change(
+      night,
+      (core) => editAlarms(core, changeSettings(rules)),
+      ({ settings }) => Object.keys(rules).every((name) => settings[name] === rules[name]),
+      () => night.session.allow((night.rules = rules)),
+    );
+  },
+
+  async testAlarm(night) {
+    if (!(await night.look())) return;
+    await change(
+      night,
+      startTestAlarm,
+      ({ ringLog }) => ringLog.testAt > night.phone.now(),
+      night.expectTest,
+    );
+  },
+
+  async moveClock(night, { minutes }) {
+    await night.phone.moveClock(minutes * MINUTE);
+    await night.jump({ isBack: minutes < 0 });
+  },
+  async moveZone(night, { zone }) {
+    await night.phone.moveToZone(zone);
+    await night.jump();
+  },
+  async reboot(night, { seconds }) {
+    night.kill();
+    await night.phone.reboot(seconds * SECOND);
+    await night.jump();
+  },
+
+  async setAllowed(night, { isAllowed }) {
+    night.isAllowed = isAllowed;
+    await night.phone.setAllowed(isAllowed);
+    if (!isAllowed) night.withdrawPermission();
+    await night.tellApp();
+  },
+};
+
+/** Every night ends alike, so that a fault which is still hidden comes out. */
+const MORNING = [
+  { type: 'setAllowed', isAllowed: true },
+  { type: 'kill' },
+  { type: 'open' },
+  { type: 'answer', isRight: true, taps: 1 },
+  { type: 'kill' },
+  { type: 'sleepUntilRing' },
+  { type: 'open' },
+];
+
+export async function playNight(platform, { zone, at, steps }, tally = (_event: string) => {}) {
+  setTimeZone(zone);
+  const night = createNight(platform, at, tally);
+  for (const [move, mishap] of [...steps, ...MORNING.map((each) => [each, null])]) {
+    night.begin(mishap);
+    await MOVES[move.type](night, move);
+    tally('moves');
+  }
+}
+
+/** Rejects with the shortest night that breaks a promise. Otherwise gives how often each thing happened. */
+export async function playNights(platform, options: fc.Parameters<unknown>) {
+  const counts: Record<string, number> = {};
+  const tally = (event: string) => void (counts[event] = (counts[event] ?? 0) + 1);
+  const property = fc.asyncProperty(nights(platform.callsAMove), (night) =>
+    playNight(platform, night, tally),
+  );
+  await fc.assert(property, { includeErrorInReport: true, ...options });
+  return counts;
+}

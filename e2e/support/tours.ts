@@ -19,6 +19,15 @@ const HISTORY = Array.from({ length: 40 }, (_, day) => {
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 const openRow = (page, start) => page.getByRole('button', { name: new RegExp(`^${start}`) }).click();
 
+/** Stands in for a phone set to the 12-hour clock, whose times need more room. */
+const set12Hours = (page) =>
+  page.addInitScript(() => {
+    const { resolvedOptions } = Intl.DateTimeFormat.prototype;
+    Intl.DateTimeFormat.prototype.resolvedOptions = function () {
+      return { ...resolvedOptions.call(this), hourCycle: 'h12' };
+    };
+  });
+
 export const TOURS = {
   async onboarding({ app, page, look }) {
     await app.open(null);
@@ -34,6 +43,7 @@ export const TOURS = {
   },
 
   async alarms({ app, page, look }) {
+    await set12Hours(page);
     await app.open({
       entitlement: PRO,
       alarms: [
@@ -43,7 +53,7 @@ export const TOURS = {
       ],
     });
     await page.getByRole('heading', { name: 'Alarms' }).click();
-    await look('alarm-list', app.text('06:45'));
+    await look('alarm-list', app.text('06:45 AM'));
     await openRow(page, '06:45');
     await look('alarm-edit', app.text('Edit alarm'));
     const [chooser] = await Promise.all([
@@ -64,6 +74,7 @@ export const TOURS = {
   },
 
   async ringing({ app, page, look }) {
+    await set12Hours(page);
     await app.wakeUp({ alarms: [alarmAt(6, 30, { label: LONG_NAME })], topics: onlyTopic('triple', 8) });
     await look('first-ring', app.button('Stop'));
     await page.keyboard.press('AudioVolumeDown');

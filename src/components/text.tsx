@@ -18,7 +18,7 @@ export function Text({ variant = 'body', color = 'chalk', centered, style, ...re
   return (
     <NativeText
       maxFontSizeMultiplier={isLarge ? textGrowth.tight : use(TextGrowth)}
-      style={[typeScale[variant], { color: colors[color] }, centered && { textAlign: 'center' }, style]}
+      style={[typeScale[variant], { color: colors[color], textAlign: centered ? 'center' : 'left' }, style]}
       {...rest}
     />
   );

@@ -15,7 +15,7 @@ const light = {
   scrim: 'rgba(8, 18, 14, 0.7)',
 };
 
-export type Colors = typeof light;
+type Colors = typeof light;
 export type ColorName = keyof Colors;
 
 const dark: Colors = {
@@ -50,7 +50,7 @@ export const typeScale = {
 /** The most that text grows with the phone's text size: less where it is large already or cannot scroll away. */
 export const textGrowth = { free: 2, tight: 1.3 } as const;
 
-export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 
 export const outline = { borderWidth: 1.5, borderRadius: 6 } as const;
 

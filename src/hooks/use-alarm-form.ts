@@ -7,6 +7,7 @@ import { nextRingTime } from '../app/alarms/next-ring';
 import { core } from '../app/wiring';
 import { MINUTE } from '../utils/time';
 import { formatWait } from '../utils/time-format';
+import { useAppState } from './use-app-state';
 import { useCanRing } from './use-can-ring';
 import { useEdit } from './use-edit';
 import { useKeepThroughRing, useKeptWork } from './use-interruption';
@@ -48,7 +49,9 @@ export function useAlarmForm(requestedId: string): AlarmFormState {
   const original = stored ?? NEW_ALARM;
   const form = { ...original, ...work.changes };
   const errors = alarmErrors(form);
-  const isUnsaved = !isDone && !dequal(form, original);
+  // A save can be stored and still fail, if the system does not take it.
+  const latest = useAppState(({ records }) => records.alarms.find(({ id }) => id === work.id)) ?? original;
+  const isUnsaved = !isDone && !dequal({ ...latest, ...work.changes }, latest);
   useKeepThroughRing(route, isUnsaved ? work : null);
 
   return {

@@ -1,3 +1,4 @@
+import { editAlarms } from '../app/alarms/commands';
 import { changeSettings } from '../app/settings';
 import { core } from '../app/wiring';
 import type { Settings } from '../database/schemas';
@@ -15,7 +16,7 @@ export function useSettings(): SettingsView {
   return {
     settings: useAppState(({ records }) => records.settings),
     error,
-    change: (values) => run(core.edit(changeSettings(values))),
+    change: (values) => run(editAlarms(core, changeSettings(values))),
   };
 }
 

@@ -1,7 +1,7 @@
 import { nameLengthError, tidyName } from './text';
 
 test('a pasted name is stored as the same name typed cleanly', () => {
-  expect(tidyName('\ufeff\u00a0 Pru\u0308\u00adfung\r\n\t\u200eAnalysis \u200b II ')).toBe(
+  expect(tidyName('\ufeff\u00a0 Pru\u0308\u00adfung\r\n\t\u200eAnalysis \u200b II\0 ')).toBe(
     'Prüfung Analysis II',
   );
 });

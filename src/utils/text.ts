@@ -4,11 +4,15 @@ const UNSEEN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
 const EMOJI_TAILS =
   /\u200d[\u2190-\u2bff\u{1f300}-\u{1faff}]|\ufe0f|[\u{1f3fb}-\u{1f3ff}]|([\u{1f1e6}-\u{1f1ff}])[\u{1f1e6}-\u{1f1ff}]/gu;
 
-export const MAX_NAME_LENGTH = 30;
+const MAX_NAME_LENGTH = 30;
 
 /** A name as it is stored: composed, on one line, with no stray or invisible spaces. */
 export function tidyName(typed: string): string {
-  return typed.replace(UNSEEN, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+  return typed
+    .replace(UNSEEN, '')
+    .normalize('NFC')
+    .replace(/[\s\0-\x1f]+/g, ' ')
+    .trim();
 }
 
 /** Whether two names differ only in capitals, or in a keyboard's choice of apostrophe. */

@@ -23,6 +23,7 @@ test.each([
   ['01. Intro (v1.2).flac', '01. Intro (v1.2)', 'id.flac'],
   ['Sonata Op.27', 'Sonata Op.27', 'id'],
   ['memo.3gp', 'memo', 'id.3gp'],
+  [`${'🎵'.repeat(51)}.mp3`, `${'🎵'.repeat(50)}…`, 'id.mp3'],
   ['.wav', 'My sound', 'id.wav'],
 ])('the file %j is listed as %j', async (fileName, name, fileUri) => {
   const { sounds, device } = await importFile(fileName);

@@ -3,6 +3,7 @@ import { isPro } from '../billing/entitlement';
 import type { Core, EditResult } from '../core';
 
 const MAX_SECONDS = 30 * 60;
+const MAX_TITLE_LENGTH = 50;
 /** A title and its extension. The end of "Op.27" is no extension. */
 const FILE_NAME = /^(.*?)(\.(?=\d*[a-z])[a-z0-9]{2,4})?$/i;
 const REFUSED: EditResult = { ok: false, message: "This file can't be used" };
@@ -24,6 +25,12 @@ interface PickedFile {
   size?: number;
 }
 
+function listedName(title: string): string {
+  const characters = [...title.trim()];
+  const start = characters.slice(0, MAX_TITLE_LENGTH).join('');
+  return characters.length > MAX_TITLE_LENGTH ? `${start}…` : start || 'My sound';
+}
+
 /** Stores a picked file as the sound `id`. A refused file leaves nothing behind. */
 export async function importSound(
   core: Core,
@@ -39,7 +46,7 @@ export async function importSound(
     const hasPro = isPro(core.store.getState().records.entitlement, core.now());
     if (!(seconds > 0 && seconds <= MAX_SECONDS && hasPro)) return REFUSED;
     await files.keep(picked.uri, fileUri);
-    const sound = { id, name: title.trim() || 'My sound', kind: 'custom' as const, fileUri };
+    const sound = { id, name: listedName(title), kind: 'custom' as const, fileUri };
     return core.edit((records) => ({ ...records, sounds: [...records.sounds, sound] }));
   }
 

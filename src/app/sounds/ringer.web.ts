@@ -1,7 +1,7 @@
 import type { RingSound } from '../scheduler/scheduler';
 import { soundUri } from './sound-source';
 
-export interface Ringer {
+interface Ringer {
   /** Fetches the sound ahead of time, so that the ring does not depend on the page's server. */
   prepare(sound: RingSound): void;
   play(sound: RingSound | null): void;

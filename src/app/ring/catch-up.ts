@@ -28,7 +28,7 @@ export function catchUp(
   for (const entry of system.journal) {
     if (replayed.has(entry.id)) continue;
     replayed.add(entry.id);
-    records = replay(records, entry, system.armed);
+    records = replay(records, entry, system.armed, now);
   }
   if (replayed.size > stored.ringLog.replayedIds.length) {
     const replayedIds = [...replayed].slice(-(system.journal.length + REMEMBERED_ENTRIES));
@@ -56,17 +56,19 @@ export function withTouch(records: Records, at: number): Records {
     : records;
 }
 
-function replay(records: Records, entry: JournalEntry, armed: ArmedAlarm[]): Records {
+function replay(records: Records, entry: JournalEntry, armed: ArmedAlarm[], now: number): Records {
   const { type, at, payload } = entry;
+  const { session } = records;
   if (type !== 'rang') {
-    const { session } = records;
     // A stop can reach the journal after the next ring has begun, and must not end that one.
     if (!isOpen(session) || at >= session.rangAt) return applyEvent(records, { type }, at);
     return withTouch(records, at);
   }
   if (payload.role === 'followUp') return applyEvent(records, { type: 'followUpRang' }, at);
 
-  const rung = applyEvent(records, alarmRang(records, entry), at);
+  // An alarm that a change of zone jumped over is dated in the past, and must not age an open session.
+  const joinedAt = isOpen(session) ? Math.max(at, Math.min(session.touchedAt, now)) : at;
+  const rung = applyEvent(records, alarmRang(records, entry), joinedAt);
   if (payload.role === 'test') return withoutTest(rung);
   const alarm = rung.alarms.find(({ id }) => id === payload.alarmId);
   return alarm && isOwnRing(alarm, at, armed)

@@ -168,6 +168,57 @@ describe('the stop intent', () => {
     expect(await journalOf(phone)).toEqual(['Wed 05:31 alarm rang', 'Wed 05:31 alarm silenced']);
     expect((await phone.scheduler.inspect()).armed).toMatchObject([{ payload: { role: 'followUp' } }]);
   });
+
+  it.each([weekly(6, 30), once(6, 30)])('of a guard proves that its $kind alarm rang', async (trigger) => {
+    await phone.scheduler.schedule(trigger, payload);
+    await phone.advanceTo(today('06:36'));
+    await phone.stop();
+    await phone.moveToZone('Europe/London');
+    expect(await journalOf(phone)).toContain('Wed 05:36 alarm rang');
+  });
+});
+
+describe('after the clock is set back', () => {
+  it('the same reading rings again and counts again', async () => {
+    await ringAt0630();
+    await solve(phone);
+    await phone.moveClock(-10 * MINUTE);
+    await phone.scheduler.inspect();
+    await phone.advanceTo(today('06:30'));
+    expect(await journalOf(phone)).toEqual(['Wed 06:30 alarm rang']);
+  });
+
+  it('a guard that rings early does not use up its "once" alarm', async () => {
+    await phone.scheduler.schedule(once(5, 45), payload);
+    await phone.moveClock(-12 * MINUTE);
+    await phone.advanceTo(today('05:51'));
+    expect(phone.sound()).not.toBeNull();
+    expect((await phone.scheduler.inspect()).armed).toContainEqual(
+      expect.objectContaining({ trigger: once(5, 45) }),
+    );
+  });
+});
+
+describe('when AlarmKit refuses to arm', () => {
+  const refuse = () => jest.spyOn(phone.native, 'arm').mockRejectedValue(new Error('Busy.'));
+
+  it('an edit is refused, and the alarm that it was to replace still rings', async () => {
+    await phone.scheduler.schedule(weekly(6, 30), payload);
+    refuse();
+    await expect(phone.scheduler.schedule(weekly(6, 30), { ...payload, label: 'Exam' })).rejects.toThrow(
+      'Busy.',
+    );
+    await phone.advanceTo(today('06:35'));
+    expect(heardAt(phone)).toEqual(['Wed 06:30', 'Wed 06:35']);
+  });
+
+  it('the guards of a ring stay as its follow-ups', async () => {
+    await ringAt0630();
+    refuse();
+    await phone.scheduler.inspect();
+    await phone.advanceTo(today('07:00'));
+    expect(heardAt(phone)).toEqual(ladder('Wed', 6, 30));
+  });
 });
 
 describe('an alert that starts late', () => {
@@ -239,6 +290,7 @@ describe("the system's list", () => {
     const id = await phone.scheduler.schedule(weekly(6, 30), payload);
     const disarm = jest.spyOn(phone.native, 'disarm').mockRejectedValue(new Error('Busy.'));
     await expect(phone.scheduler.cancel(id)).rejects.toThrow('Busy.');
+    expect(await phone.scheduler.inspect()).toMatchObject({ armed: [], hasStrays: true });
     disarm.mockRestore();
     await phone.scheduler.inspect();
     expect(phone.alarmKit.alarms.size).toBe(0);

@@ -252,6 +252,15 @@ export function describeContract({ createPhone, runsCodeAtRingTime }: Platform) 
       expect(heardAt(phone)).toEqual(['Wed 06:30', runsCodeAtRingTime ? 'Wed 06:55' : 'Wed 06:45']);
     });
 
+    it('keep a later stopAt that the app gave them during a ring', async () => {
+      await ringAt0630({ reRingMinutes: 15 });
+      const [old] = await followUpsOf(phone);
+      await phone.scheduler.schedule(old.trigger, { ...old.payload, stopAt: instantOf('10:35') });
+      await phone.scheduler.cancel(old.id);
+      await phone.advanceTo(today('06:41'));
+      expect(await followUpsOf(phone)).toMatchObject([{ payload: { stopAt: instantOf('10:35') } }]);
+    });
+
     it('end at stopAt', async () => {
       await ringAt0630({ reRingMinutes: 15, abandonMinutes: 15 }, once(6, 30));
       await phone.advance(DAY);

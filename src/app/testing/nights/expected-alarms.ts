@@ -6,11 +6,14 @@ const DAYS = { weekdays: [1, 2, 3, 4, 5], weekends: [0, 6] };
 const daysOf = ({ repeatType, days }) => DAYS[repeatType] ?? days;
 const isOnce = ({ repeatType }) => repeatType === 'once';
 
+/** `dueDay` is the date that the clock will show. */
 function dueAfter(alarm, after: number) {
   const today = new Date(after);
   for (let day = today.getDate(); ; day++) {
     const due = new Date(today.getFullYear(), today.getMonth(), day, alarm.hour, alarm.minute);
-    if (+due > after && (isOnce(alarm) || daysOf(alarm).includes(due.getDay()))) return +due;
+    if (+due > after && (isOnce(alarm) || daysOf(alarm).includes(due.getDay()))) {
+      return { dueAt: +due, dueDay: due.toDateString() };
+    }
   }
 }
 
@@ -37,7 +40,8 @@ export function expectAlarms(now: () => number) {
         isPromised: false,
         isSpent: false,
         mayBeSpent: false,
-        dueAt: dueAfter(alarm, now()),
+        rungDays: [],
+        ...dueAfter(alarm, now()),
       });
     },
     remove: retire,
@@ -49,7 +53,7 @@ export function expectAlarms(now: () => number) {
     promise() {
       leftovers = [];
       for (const alarm of enabled().filter(({ isPromised, mayBeSpent }) => !isPromised && !mayBeSpent)) {
-        Object.assign(alarm, { isPromised: true, dueAt: dueAfter(alarm, now()) });
+        Object.assign(alarm, { isPromised: true, ...dueAfter(alarm, now()) });
       }
     },
     doubtRings: () => alarms.forEach((alarm) => (alarm.isSpent = false)),
@@ -66,22 +70,31 @@ export function expectAlarms(now: () => number) {
       return together.length;
     },
 
-    promisedNow: () => enabled().filter(({ isPromised, dueAt }) => isPromised && dueAt <= now()),
+    /** A day that has rung need not ring again when a flight west brings its time back. */
+    promisedNow: () =>
+      enabled().filter(
+        ({ isPromised, dueAt, dueDay, rungDays }) =>
+          isPromised && dueAt <= now() && !rungDays.includes(dueDay),
+      ),
 
     /** Moves each alarm past its time. Returns whether any came due. */
     passDue() {
       const due = mayRing().filter(({ dueAt }) => dueAt <= now());
       for (const alarm of due) {
-        alarm.dueAt = dueAfter(alarm, now());
+        Object.assign(alarm, { rungDays: [...alarm.rungDays, alarm.dueDay] }, dueAfter(alarm, now()));
         if (isOnce(alarm)) Object.assign(alarm, { mayBeSpent: true, isPromised: false });
       }
       return due.length > 0;
     },
 
-    /** After a change of clock or zone. An alarm whose time now lies after `since` may ring late. */
+    /** After a change of clock or zone. An alarm that it jumped over, or put between `since` and now, may ring late. */
     followClock(since: number) {
       for (const alarm of mayRing().filter(({ dueAt }) => dueAt > now())) {
-        alarm.dueAt = dueAfter(alarm, Math.min(since, now()));
+        const sameReading = +new Date(`${alarm.dueDay} ${alarm.hour}:${alarm.minute}`);
+        Object.assign(
+          alarm,
+          sameReading <= now() ? { dueAt: sameReading } : dueAfter(alarm, Math.min(since, now())),
+        );
       }
     },
 

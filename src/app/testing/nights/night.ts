@@ -182,7 +182,6 @@ export function createNight(platform, at: string, tally: (event: string) => void
     touch(records, { isSure }) {
       if (!isSure && isShown(records.session)) session.revive();
       session.touch({ isSure: false });
-      return true;
     },
     begin(next) {
       mishap = next;

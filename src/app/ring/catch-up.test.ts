@@ -1,0 +1,40 @@
+import { MINUTE } from '../../utils/time';
+import { payloadWith } from '../scheduler/testing/examples';
+import { DEFAULT_RECORDS } from '../../database/records';
+import { catchUp } from './catch-up';
+
+const START = Date.parse('2027-01-06T06:30Z');
+const minutes = (count) => START + count * MINUTE;
+
+/** Each entry is an id, a type, a role and its time in minutes from the start. */
+function after(records, entries, now, ringId = null) {
+  const journal = entries.map(([id, type, role, at]) => ({
+    id,
+    type,
+    at: minutes(at),
+    payload: payloadWith({ role }),
+  }));
+  return catchUp(records, { permission: 'granted', armed: [], ringId, journal }, false, minutes(now));
+}
+
+const RANG = ['first', 'rang', 'alarm', 0];
+
+test('an entry that is delivered twice counts once', () => {
+  const followUp = ['second', 'rang', 'followUp', 5];
+  const records = after(DEFAULT_RECORDS, [RANG, followUp, followUp], 5, 'second');
+  expect(after(records, [RANG, followUp], 5, 'second').session.ringCount).toBe(2);
+});
+
+test('a stop that arrives after the next ring has begun counts as a touch, and leaves that ring sounding', () => {
+  const entries = [RANG, ['second', 'rang', 'followUp', 5], ['stop', 'stopped', 'alarm', 4]];
+  expect(after(DEFAULT_RECORDS, entries, 6, 'second').session).toMatchObject({
+    state: 'ringing',
+    rangAt: minutes(5),
+    touchedAt: minutes(4),
+  });
+});
+
+test('an alarm that a change of zone put hours in the past does not end an open session as missed', () => {
+  const records = after(DEFAULT_RECORDS, [RANG, ['jumped', 'rang', 'alarm', -300]], 1, 'first');
+  expect(records).toMatchObject({ session: { id: 'first', state: 'ringing' }, ringLog: { missedAt: null } });
+});

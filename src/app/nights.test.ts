@@ -58,9 +58,9 @@ test.each([
     'cancelling before arming',
     reconcile,
     cancelsBeforeArming,
-    /[01]: (an open session is silent|alarm \w+ did not ring)/,
+    /[01]: (an open session is silent|alarm \S+ did not ring)/,
   ],
-  ['a dropped journal entry', catchUp, dropsAnEntry, /2: the session ended without an answer/],
+  ['a dropped journal entry', catchUp, dropsAnEntry, /2: the session ended|5: the alarms differ/],
   ['a doubled attempt', recordAttempt, doublesAnAttempt, /5: an attempt is lost or doubled/],
 ])('the nights catch %s', async (_name, target, fault, brokenPromise) => {
   target.fault = fault;

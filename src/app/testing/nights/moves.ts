@@ -56,7 +56,7 @@ const action = weighted(
 
 /** `call` counts the move's storage writes and calls to the system, from 0. */
 const mishaps = (callsAMove: number) => {
-  const call = weighted([2, between(0, 7)], [1, between(0, callsAMove)]);
+  const call = weighted([4, between(0, 7)], [2, between(0, callsAMove / 2)], [1, between(0, callsAMove)]);
   return weighted(
     [12, fc.constant(null)],
     [2, move('killedBefore', { call })],

@@ -10,7 +10,8 @@ import { deleteAlarm, editAlarms, saveAlarm, setAlarmEnabled, startTestAlarm } f
 import { saveDraft, send, submitAnswer } from '../../ring/commands';
 import { changeSettings } from '../../settings';
 import { nights } from './moves';
-import { createNight, isShown } from './night';
+import { createNight } from './night';
+import { isShown } from './watch';
 
 /** `isThere` finds the change in the stored records, and `expect` is called once it does. */
 async function change(night, command, isThere, expect) {
@@ -20,7 +21,7 @@ async function change(night, command, isThere, expect) {
   night.tally('edits');
   assert(isStored, '5: a confirmed edit is not stored');
   assert(!(isClean && night.session.mustBeOpen()), '2: an edit was allowed during a session');
-  if (night.isAllowed) night.alarms.promise();
+  night.confirmEdit();
 }
 
 /** For a control of the Ringing screen, which is there only while a session is shown. */
@@ -29,13 +30,25 @@ const onRingingScreen = (move) => async (night, fields) => {
   if (isShown(session)) await move(night, session, fields);
 };
 
+async function press(night, control: 'stop' | 'silence') {
+  if (!night.phone.sound()) return;
+  if (await night.press(control)) night.session.noteStop();
+  await night.checkGuarded();
+  await night.tellApp();
+}
+
+async function afterJump(night, isBack = false) {
+  await night.followClock({ isBack });
+  await night.tellApp();
+}
+
 const find = (records, id: string) => records.alarms.find((alarm) => alarm.id === id);
 
 const MOVES = {
   sleepUntilRing: (night) => night.wait(DAY, { untilRing: true }),
   wait: (night, { seconds }) => night.wait(seconds * SECOND),
-  stop: (night) => night.press('stop'),
-  silence: (night) => night.press('silence'),
+  stop: (night) => press(night, 'stop'),
+  silence: (night) => press(night, 'silence'),
   open: (night) => night.open(),
   kill: (night) => night.kill(),
 
@@ -83,7 +96,7 @@ const MOVES = {
     const due = new Date(night.phone.now() + inMinutes * MINUTE);
     const days = repeatType === 'custom' ? [due.getDay(), (due.getDay() + 1) % 7] : [];
     const time = { hour: due.getHours(), minute: due.getMinutes() };
-    const form = { ...NEW_ALARM, ...time, repeatType, days, label: night.newLabel() };
+    const form = { ...NEW_ALARM, ...time, repeatType, days, label: night.newId() };
     await change(
       night,
       (core) => saveAlarm(core, id, form),
@@ -122,7 +135,7 @@ const MOVES = {
       night,
       (core) => editAlarms(core, changeSettings(rules)),
       ({ settings }) => Object.keys(rules).every((name) => settings[name] === rules[name]),
-      () => night.session.allow((night.rules = rules)),
+      () => night.expectRules(rules),
     );
   },
 
@@ -138,22 +151,21 @@ const MOVES = {
 
   async moveClock(night, { minutes }) {
     await night.phone.moveClock(minutes * MINUTE);
-    await night.jump({ isBack: minutes < 0 });
+    await afterJump(night, minutes < 0);
   },
   async moveZone(night, { zone }) {
     await night.phone.moveToZone(zone);
-    await night.jump();
+    await afterJump(night);
   },
   async reboot(night, { seconds }) {
     night.kill();
     await night.phone.reboot(seconds * SECOND);
-    await night.jump();
+    await afterJump(night);
   },
 
   async setAllowed(night, { isAllowed }) {
-    night.isAllowed = isAllowed;
     await night.phone.setAllowed(isAllowed);
-    if (!isAllowed) night.withdrawPermission();
+    night.setAllowed(isAllowed);
     await night.tellApp();
   },
 };

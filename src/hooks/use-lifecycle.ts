@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import { refreshEntitlement } from '../app/billing/commands';
 import { comeOnScreen, heartbeat } from '../app/lifecycle';
+import { keepSummaryCurrent } from '../app/stats/summary';
 import { billing, core } from '../app/wiring';
 import { SECOND } from '../utils/time';
 
@@ -17,10 +18,12 @@ export function useLifecycle(): void {
     void (AppState.currentState === 'background' ? core.sync() : enter());
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && enter());
     const unsubscribe = core.scheduler.subscribe(() => void core.sync());
+    const stopSummarising = keepSummaryCurrent(core);
     const timer = setInterval(() => heartbeat(core), HEARTBEAT);
     return () => {
       foreground.remove();
       unsubscribe();
+      stopSummarising();
       clearInterval(timer);
     };
   }, []);

@@ -1,7 +1,7 @@
 import { generateProblem } from '../problems';
 import { recordAttempt } from '../levels/attempts';
 import { createPhone } from '../testing/phone';
-import { summariseHistory } from './summary';
+import { keepSummaryCurrent, summariseHistory } from './summary';
 
 test('the summary counts each attempt once, bounds its points and reads a sealed page once', async () => {
   const phone = await createPhone().launch();
@@ -18,6 +18,67 @@ test('the summary counts each attempt once, bounds its points and reads a sealed
   expect(summary.levels.determinant.at(-1).at).toBe(phone.history('snapshot').at(-1).at);
 
   const reads = jest.spyOn(database, 'readSealedPage');
+  const writes = jest.spyOn(database, 'writeCache');
   expect(await summariseHistory(database)).toEqual(summary);
   expect(reads).not.toHaveBeenCalled();
+  expect(writes).not.toHaveBeenCalled();
+});
+
+const settle = () => new Promise(setImmediate);
+
+async function practise(phone, count) {
+  const problem = generateProblem('polar', 2, 'stats');
+  const answered = { problem, source: 'practice', correct: true, input: '1', shownAt: 0 };
+  for (let done = 0; done < count; done++) {
+    await phone.core.act((records, context) => recordAttempt(records, answered, context));
+  }
+  await settle();
+}
+
+/** Gives the keys of history and summary that have been read so far. */
+function watchReads(phone) {
+  const multiGet = jest.spyOn(phone.storage, 'multiGet');
+  return () => multiGet.mock.calls.flat(2).filter((key) => /^(history|cache)\//.test(key));
+}
+
+test('Stats opened for the first time has no page left to read', async () => {
+  const phone = await createPhone().launch();
+  keepSummaryCurrent(phone.core);
+  await practise(phone, 650);
+
+  const read = watchReads(phone);
+  expect((await summariseHistory(phone.core.database())).accuracy).toEqual({ 2: { right: 650, asked: 650 } });
+  expect(read()).toEqual(['cache/stats']);
+});
+
+test('keeping up reads nothing at launch or while a session is open, and then the whole backlog', async () => {
+  const phone = await createPhone().launch();
+  await phone.addAlarm({ hour: 6, minute: 30 });
+  await practise(phone, 399);
+
+  const read = watchReads(phone);
+  const launching = phone.launch();
+  keepSummaryCurrent(phone.core);
+  await launching;
+  await phone.wait(30);
+  await phone.answer({ rightly: false });
+  await settle();
+  expect(phone.core.database().sealedPageCount()).toBe(2);
+  expect(read()).toEqual([]);
+
+  await phone.answer({ rightly: true });
+  await settle();
+  expect(read()).toEqual(['cache/stats', 'history/0', 'history/1']);
+});
+
+test('a summary that was stopped goes on later, and counts nothing twice', async () => {
+  const phone = await createPhone().launch();
+  await practise(phone, 650);
+  const database = phone.core.database();
+  let pages = 0;
+  await summariseHistory(database, () => pages++ < 1);
+
+  const read = watchReads(phone);
+  expect((await summariseHistory(database)).accuracy).toEqual({ 2: { right: 650, asked: 650 } });
+  expect(read()).toEqual(['cache/stats', 'history/1', 'history/2']);
 });

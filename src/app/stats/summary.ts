@@ -1,6 +1,8 @@
 import type { Database } from '../../database/database';
 import type { HistoryPage } from '../../database/history-pages';
 import { summarySchema, type Summary } from '../../database/summary-schema';
+import type { Core } from '../core';
+import { isOpen } from '../ring/session';
 
 const MAX_POINTS = 60;
 
@@ -24,16 +26,35 @@ function addPage(summary: Summary, { entries, damagedLines }: HistoryPage): void
   }
 }
 
-/** Reads only the pages sealed since the last call. */
-export async function summariseHistory(database: Database): Promise<Summary> {
+/** Reads only the pages sealed since the last call. If `mayRead` stops it, a later call goes on from there. */
+export async function summariseHistory(database: Database, mayRead = () => true): Promise<Summary> {
   const empty: Summary = { sealedPages: 0, damagedLines: 0, accuracy: {}, levels: {} };
   const summary = (await database.readCache('stats', summarySchema)) ?? empty;
-  while (summary.sealedPages < database.sealedPageCount()) {
+  const cachedPages = summary.sealedPages;
+  while (summary.sealedPages < database.sealedPageCount() && mayRead()) {
     addPage(summary, await database.readSealedPage(summary.sealedPages++));
   }
   const openPage = database.readOpenPage();
   // Without the cache the next call is only slower.
-  await database.writeCache('stats', summary).catch(() => {});
+  if (summary.sealedPages > cachedPages) await database.writeCache('stats', summary).catch(() => {});
   addPage(summary, openPage);
   return summary;
+}
+
+/**
+ * Summarises each page soon after it is sealed, so that Stats has no backlog however rarely it is opened.
+ * It reads nothing at launch, and waits while a session is open. Gives the way to stop it.
+ */
+export function keepSummaryCurrent(core: Core): () => void {
+  const isQuiet = (): boolean => !isOpen(core.store.getState().records.session);
+  let seenPages = core.database()?.sealedPageCount();
+  return core.store.subscribe(() => {
+    const database = core.database();
+    if (!database) return;
+    seenPages ??= database.sealedPageCount();
+    if (seenPages === database.sealedPageCount() || !isQuiet()) return;
+    seenPages = database.sealedPageCount();
+    // The next page, or Stats itself, tries again.
+    summariseHistory(database, isQuiet).catch(() => {});
+  });
 }

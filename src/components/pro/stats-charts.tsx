@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { BarChart, LineChart } from 'react-native-gifted-charts';
 
-import { MAX_LEVEL, TOPIC_IDS } from '../../app/problems';
+import { MAX_LEVEL, TOPIC_IDS, topicName } from '../../app/problems';
+import { gapsByDate } from '../../app/stats/timeline';
 import type { Summary } from '../../database/summary-schema';
 import { formatDate } from '../../utils/time-format';
 import { Section } from '../section';
@@ -16,12 +17,16 @@ const INSET = 8;
 export function StatsCharts({ summary }: { summary: Summary }): ReactElement {
   const colors = useColors();
   const [topicId, setTopicId] = useState(TOPIC_IDS.find((id) => summary.levels[id]) ?? TOPIC_IDS[0]);
-  const width = Math.min(useWindowDimensions().width, MAX_WIDTH) - 2 * space.l - AXIS_WIDTH - INSET;
-  const text = { color: colors.faint, fontSize: 12 };
+  const screen = useWindowDimensions();
+  const width = Math.min(screen.width, MAX_WIDTH) - 2 * space.l - AXIS_WIDTH - INSET;
+  // An axis has no room for its labels to grow with the text size.
+  const text = { color: colors.faint, fontSize: 12 / screen.fontScale };
   const axes = {
     width,
     height: 150,
     noOfSections: 5,
+    showFractionalValues: false,
+    roundToDigits: 0,
     disableScroll: true,
     initialSpacing: INSET,
     endSpacing: 0,
@@ -40,7 +45,9 @@ export function StatsCharts({ summary }: { summary: Summary }): ReactElement {
   const trend =
     first &&
     last &&
-    `From ${first.internalLevel} on ${formatDate(first.at)} to ${last.internalLevel} on ${formatDate(last.at)}`;
+    `${topicName(topicId)}: from ${first.internalLevel} on ${formatDate(first.at)} to ${last.internalLevel} on ${formatDate(last.at)}`;
+  // The chart ends at its last gap, which must hold half of the last dot.
+  const gaps = [...gapsByDate(points, width - 2 * INSET), INSET];
   const bars = Array.from({ length: MAX_LEVEL }, (_, index) => {
     const { right, asked } = summary.accuracy[index + 1] ?? { right: 0, asked: 0 };
     return {
@@ -73,9 +80,11 @@ export function StatsCharts({ summary }: { summary: Summary }): ReactElement {
               key={topicId}
               {...axes}
               {...inks}
-              data={points.map(({ internalLevel }) => ({ value: internalLevel }))}
+              data={points.map(({ internalLevel }, index) => ({
+                value: internalLevel,
+                spacing: gaps[index],
+              }))}
               maxValue={MAX_LEVEL}
-              spacing={(width - 2 * INSET) / Math.max(1, points.length - 1)}
               color={colors.accent}
               dataPointsColor={colors.accent}
               hideDataPoints={points.length > 20}

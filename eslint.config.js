@@ -57,7 +57,7 @@ const forbid = (files, paths) => ({
 });
 
 module.exports = defineConfig([
-  { ignores: ['dist', '.expo', '.cache', 'android', 'ios', 'test-results', '**/*.generated.*'] },
+  { ignores: ['dist', '**/.expo', '**/.cache', 'android', 'ios', 'test-results', '**/*.generated.*'] },
   expo,
   {
     files: ['{app,src}/**/*.{ts,tsx}'],

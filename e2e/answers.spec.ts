@@ -132,3 +132,37 @@ test.describe('a hardware keyboard', () => {
     await expect(answerField(page)).toHaveAccessibleName('Your answer: 14');
   });
 });
+
+/** Runs before the app. Lists the label around each element that React renders again, changed or not. */
+function watchRedraws() {
+  const redrawn = ((window as any).redrawn = []);
+  function walk(fiber) {
+    const before = fiber.alternate;
+    if (typeof fiber.type === 'string' && fiber.memoizedProps !== before?.memoizedProps) {
+      redrawn.push(fiber.stateNode.closest('[aria-label]')?.ariaLabel ?? 'unlabelled');
+    }
+    if (fiber.child === before?.child) return;
+    for (let child = fiber.child; child; child = child.sibling) walk(child);
+  }
+  (window as any).__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+    supportsFiber: true,
+    inject: () => 1,
+    onCommitFiberRoot: (_, root) => walk(root.current),
+  };
+}
+
+test('the countdown redraws nothing but itself', async ({ app, page }) => {
+  await page.addInitScript(watchRedraws);
+  await app.open({ session: sessionWith(generateProblem('triple', 9, 'countdown')) });
+  for (const frame of await page.locator('iframe').all()) {
+    await expect(frame.contentFrame().locator('.katex')).toBeVisible();
+  }
+  await page.clock.runFor(2_000);
+  await page.evaluate('redrawn.length = 0');
+
+  // Long enough for three of the app's regular checks on the system.
+  await page.clock.runFor(35_000);
+  const redrawn: string[] = await page.evaluate('redrawn');
+  expect(new Set(redrawn).size).toBeGreaterThan(5);
+  expect(redrawn.filter((label) => !label.startsWith('Rings again in'))).toEqual([]);
+});

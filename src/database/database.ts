@@ -14,7 +14,7 @@ import { recordsFrom, schemaOfKey, valuesByKey, type Records } from './records';
 import { parseRecord } from './schemas';
 import { createTransactions, TRANSACTION_KEY, transactionSchema, type Writes } from './transactions';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 const FORMAT_KEY = 'format';
 const SET_ASIDE_KEY = /^damaged\/[^/]+\/(.+)$/;
 

@@ -38,3 +38,8 @@ test('an alarm that a change of zone put hours in the past does not end an open 
   const records = after(DEFAULT_RECORDS, [RANG, ['jumped', 'rang', 'alarm', -300]], 1, 'first');
   expect(records).toMatchObject({ session: { id: 'first', state: 'ringing' }, ringLog: { missedAt: null } });
 });
+
+test('an entry from before the clock was set back hours does not end an open session as missed', () => {
+  const records = after(DEFAULT_RECORDS, [RANG, ['old clock', 'silenced', 'alarm', 300]], 20);
+  expect(records.session.state).toBe('silenced');
+});

@@ -57,7 +57,9 @@ export function withTouch(records: Records, at: number): Records {
 }
 
 function replay(records: Records, entry: JournalEntry, armed: ArmedAlarm[], now: number): Records {
-  const { type, at, payload } = entry;
+  const { type, payload } = entry;
+  // An entry from before the clock was set back would otherwise age the session by the difference.
+  const at = Math.min(entry.at, now);
   const { session } = records;
   if (type !== 'rang') {
     // A stop can reach the journal after the next ring has begun, and must not end that one.
@@ -71,7 +73,7 @@ function replay(records: Records, entry: JournalEntry, armed: ArmedAlarm[], now:
   const rung = applyEvent(records, alarmRang(records, entry), joinedAt);
   if (payload.role === 'test') return withoutTest(rung);
   const alarm = rung.alarms.find(({ id }) => id === payload.alarmId);
-  return alarm && isOwnRing(alarm, at, armed)
+  return alarm && isOwnRing(alarm, entry.at, armed)
     ? { ...rung, alarms: switchOffIfOnce(rung.alarms, alarm.id) }
     : rung;
 }

@@ -3,7 +3,7 @@ import { ABANDON_MINUTES, RING_MINUTES, type Payload, type Trigger } from '../sc
 import type { FakePhone } from './fake-phone';
 
 /** The fake phones start on Wednesday 6 January 2027 at 06:00. */
-export const WEDNESDAY = 3;
+const WEDNESDAY = 3;
 export const today = (time: string) => `2027-01-06T${time}`;
 export const instantOf = (time: string) => new Date(today(time)).getTime();
 

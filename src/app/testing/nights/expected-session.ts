@@ -74,7 +74,6 @@ export function expectSession(now: () => number, runsCodeAtRingTime: boolean) {
     },
 
     noteRing(payload, { rings, isGuarded }) {
-      allow(payload);
       session.mostRings += rings;
       if (payload.role === 'followUp') {
         assert(mayBeOpen() || mayHaveStrays, '3: a follow-up rang for a session that has ended');

@@ -53,6 +53,9 @@ export function createWatch({ runsCodeAtRingTime }, system, storage, tally: (eve
       session.mayOpen();
       alarms.doubtRings();
     }
+    // A late ring is known as an alarm's own only by ids, which a mishap may have kept from being stored.
+    if (!isOnTime && !lastRun.isClean) alarms.doubtRings();
+    payloads.forEach(session.allow);
     for (const { payload, rings } of isUnsure ? [] : rung) {
       tally(payload.role === 'followUp' ? 'follow-ups' : 'alarms rung');
       session.noteRing(payload, { rings, isGuarded: lastRun.isClean && isOnTime });

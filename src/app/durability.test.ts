@@ -113,6 +113,21 @@ test.each([
   expect(phone.rings).toHaveLength(1);
 });
 
+test('wherever the disk fills in a session, a correct answer ends it for good', async () => {
+  let wasCutShort = false;
+  for (let freeSpace = 0; freeSpace < 4000; freeSpace += 50) {
+    const phone = await ringingPhone({ repeatType: 'weekdays' });
+    phone.storage.leaveFree(freeSpace);
+    await phone.answer({ rightly: false });
+    wasCutShort ||= phone.storage.texts.has('transaction');
+    await phone.answer({ rightly: true });
+    await phone.launch();
+    await phone.wait(60);
+    expect([freeSpace, phone.rings.length]).toEqual([freeSpace, 1]);
+  }
+  expect(wasCutShort).toBe(true);
+});
+
 test('with a full disk an open session outlasts a restart, and is stored whole once there is space', async () => {
   const phone = await createPhone().launch();
   await phone.addAlarm({ hour: 6, minute: 30 });
@@ -152,6 +167,17 @@ test('a "once" alarm that rang while storage was unreadable is off afterwards', 
   phone.storage.failsReads = false;
   await phone.wait(25 * 60);
   expect([phone.rings.length, phone.records.alarms[0].enabled]).toEqual([1, false]);
+});
+
+test('an answer to a ring that outlasts the four hours solves the session', async () => {
+  const phone = await ringingPhone();
+  await phone.wait(231);
+  await phone.cutRingShort();
+  await phone.wait(10);
+  expect(phone.session.state).toBe('ringing');
+  await phone.cutRingShort();
+  await phone.answer({ rightly: true });
+  expect([phone.session.state, phone.history('attempt').length]).toEqual(['solved', 1]);
 });
 
 test('a correct answer ends the sound and its follow-up while the system cannot be read', async () => {

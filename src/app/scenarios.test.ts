@@ -194,7 +194,7 @@ describe.each([
   test('11 and 16: a ring that the system mutes or cuts short is followed by another', async () => {
     const phone = await ringingPhone();
     phone.kill();
-    await phone.scheduler.endRing((await phone.scheduler.inspect()).ringId);
+    await phone.cutRingShort();
     await phone.wait(5);
     expect(heardAt(phone)).toEqual(['Wed 06:30', 'Wed 06:35']);
     expect((await phone.launch()).session.state).toBe('ringing');

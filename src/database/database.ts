@@ -94,7 +94,8 @@ export async function openDatabase(store: KeyValueStore, now: number): Promise<O
     },
     async dropStaleSession({ session }) {
       if (!saved.has('session') || saved.get('session') === session) return;
-      await store.removeItem('session');
+      // An unfinished transaction may hold the session too. It only shrinks by this.
+      await transactions.commit(new Map([['session', null]]));
       saved.delete('session');
     },
     sealedPageCount: () => history.sealedPages,

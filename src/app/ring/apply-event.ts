@@ -10,3 +10,11 @@ export function applyEvent(records: Records, event: RingEvent, now: number): Rec
   const ringLog = wasMissed ? { ...records.ringLog, missedAt: aged.startedAt } : records.ringLog;
   return { ...records, session, ringLog };
 }
+
+/** Notes that the sleeper was there at this time, which puts off the end of an open session. */
+export function withTouch(records: Records, at: number): Records {
+  const { session } = records;
+  return isOpen(session) && at > session.touchedAt
+    ? { ...records, session: { ...session, touchedAt: at } }
+    : records;
+}

@@ -8,7 +8,7 @@ import { alarmLevel, includedTopics, internalLevelOf } from '../levels/topics';
 import { pickTopic } from '../problems';
 import type { ArmedAlarm, JournalEntry, SchedulerState } from '../scheduler/scheduler';
 import { DEFAULT_SOUND_ID } from '../sounds/catalogue';
-import { applyEvent } from './apply-event';
+import { applyEvent, withTouch } from './apply-event';
 import { isOpen, type RingEvent } from './session';
 
 /** How many acknowledged entries are remembered, in case the system delivers one again. */
@@ -46,14 +46,6 @@ export function catchUp(
   if (testAt !== null && Math.abs(now - testAt) > MINUTE) records = withoutTest(records);
 
   return applyEvent(records, { type: 'observed', isSounding: system.ringId !== null }, now);
-}
-
-/** Notes that the sleeper was there at this time, which puts off the end of an open session. */
-export function withTouch(records: Records, at: number): Records {
-  const { session } = records;
-  return isOpen(session) && at > session.touchedAt
-    ? { ...records, session: { ...session, touchedAt: at } }
-    : records;
 }
 
 function replay(records: Records, entry: JournalEntry, armed: ArmedAlarm[], now: number): Records {

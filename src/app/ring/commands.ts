@@ -2,7 +2,7 @@ import type { Draft } from '../../database/vocabulary';
 import { checkAnswer } from '../answers';
 import type { Core } from '../core';
 import { recordAttempt } from '../levels/attempts';
-import { applyEvent } from './apply-event';
+import { applyEvent, withTouch } from './apply-event';
 import { isOpen } from './session';
 
 type SleeperEvent = 'opened' | 'stopped' | 'lowered' | 'problemFailed' | 'gaveUp';
@@ -21,7 +21,9 @@ export function submitAnswer(core: Core, seed: string, input: string): Promise<v
     if (verdict !== 'correct' && verdict !== 'wrong') return records;
 
     const correct = verdict === 'correct';
-    const answered = { ...applyEvent(records, { type: 'answered', correct }, context.now), draft: null };
+    // Touched first, so that an answer at the very end of the four hours still counts.
+    const touched = withTouch(records, context.now);
+    const answered = { ...applyEvent(touched, { type: 'answered', correct }, context.now), draft: null };
     if (isTest) return answered;
     const shownAt = problemShownAt ?? rangAt;
     return recordAttempt(answered, { problem, source: 'alarm', correct, input, shownAt }, context);

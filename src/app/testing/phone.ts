@@ -58,6 +58,8 @@ export function createPhone({ at = '2027-01-06T06:00', stored = {}, createSystem
       await system[control]();
       await tellApp();
     },
+    /** The system ends the sound, and tells nobody. */
+    cutRingShort: async () => scheduler.endRing((await scheduler.inspect()).ringId),
     async addAlarm(form) {
       const id = newId();
       expect(await saveAlarm(phone.core, id, { ...NEW_ALARM, ...form })).toEqual({ ok: true });

@@ -6,8 +6,12 @@ export function createMemoryStore(initial = {}) {
   const refuseIf = (fails) => {
     if (fails) throw new Error('Storage refused.');
   };
+  const size = () => [...texts.values()].join('').length;
+  let capacity = Infinity;
   const store = {
     texts,
+    /** From now on, refuses a write that needs more than this many further characters. */
+    leaveFree: (characters) => void (capacity = size() + characters),
     failsReads: false,
     failsWrites: false,
     async getAllKeys() {
@@ -20,6 +24,7 @@ export function createMemoryStore(initial = {}) {
     },
     async setItem(key, value) {
       refuseIf(store.failsWrites);
+      refuseIf(capacity < Infinity && size() + value.length - (texts.get(key)?.length ?? 0) > capacity);
       texts.set(key, value);
     },
     async removeItem(key) {

@@ -3,6 +3,8 @@ import { MINUTE } from '../../../utils/time';
 
 /** The longest that a stop takes to reach the journal. */
 export const LATENESS = 2 * MINUTE;
+/** How many acknowledged entries come again with a journal that arrives twice. */
+const OLD_ENTRIES = 20;
 
 const never = () => new Promise(() => {});
 
@@ -44,7 +46,7 @@ export function createWire({ methods, now, suspend }) {
   function deliver(journal) {
     journal.forEach((entry) => delivered.set(entry.id, entry));
     if (wire.mishap?.type === 'journalArrivesTwice')
-      return [...[...delivered.values()].slice(-20), ...journal];
+      return [...[...delivered.values()].slice(-(journal.length + OLD_ENTRIES)), ...journal];
     if (wire.mishap?.type !== 'stopsArriveLate') return journal;
     const arrived = journal.filter(({ type, at }) => type === 'rang' || Math.abs(now() - at) > LATENESS);
     if (arrived.length < journal.length) wire.hasStruck = true;

@@ -179,10 +179,10 @@ describe('the stop intent', () => {
 });
 
 describe('after the clock is set back', () => {
-  it('the same reading rings again and counts again', async () => {
+  it.each([0.5, 10])('by %d minutes, the same reading rings again and counts again', async (minutes) => {
     await ringAt0630();
     await solve(phone);
-    await phone.moveClock(-10 * MINUTE);
+    await phone.moveClock(-minutes * MINUTE);
     await phone.scheduler.inspect();
     await phone.advanceTo(today('06:30'));
     expect(await journalOf(phone)).toEqual(['Wed 06:30 alarm rang']);

@@ -3,7 +3,7 @@ import { addMinutes, MINUTE, SECOND } from '../../../utils/time';
 import { dueTime } from '../due-time';
 import type { ArmedAlarm, JournalEntry, Payload } from '../scheduler';
 import { isFollowUp } from './plan';
-import { findSightings } from './sightings';
+import { EARLINESS, findSightings } from './sightings';
 import type { Slot, Snapshot, Stop } from './slot';
 
 /** An alert starts a little after its time. For this long, a ring that has come due counts as sounding. */
@@ -110,8 +110,8 @@ export function catchUp(snapshot: Snapshot, now: number, newId: () => string): L
   if (ring && (snapshot.alerting.includes(ring.slotId) || !snapshot.held.includes(ring.slotId))) {
     ring.isAwaited = false;
   }
-  // After the clock is set back, the same reading rings again and must count again.
-  if (ring && ring.at > now + MINUTE) ring.at = now;
+  // After the clock is set back, the same reading rings again, and this ring must not pass for its early start.
+  if (ring && ring.at > now) ring.at = now - EARLINESS;
   return {
     ...ledger,
     alarms: ledger.alarms.flatMap(keepAhead),

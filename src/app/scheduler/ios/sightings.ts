@@ -7,6 +7,9 @@ import type { Slot, Snapshot, Stop } from './slot';
 
 export type Sighting = { at: number; slot: Slot } | { at: number; stop: Stop };
 
+/** An alert can begin less than this before its time. */
+export const EARLINESS = MINUTE;
+
 const isKnown = ({ id }: Slot, { ring, alerting, spent }: Ledger): boolean =>
   ring?.slotId === id || alerting.includes(id) || spent.includes(id);
 
@@ -21,7 +24,7 @@ function dueTimes(slot: Slot, ledger: Ledger, snapshot: Snapshot, now: number): 
   let at = dueTime(slot.trigger, ledger.seenUntil);
   while (at > ledger.seenUntil && at <= until) {
     // An alert that began a moment before its time has been counted already.
-    const isCounted = ledger.ring?.slotId === slot.id && Math.abs(at - ledger.ring.at) < MINUTE;
+    const isCounted = ledger.ring?.slotId === slot.id && Math.abs(at - ledger.ring.at) < EARLINESS;
     if (!isCounted) times.push(at);
     if (!isWeekly) break;
     at = dueTime(slot.trigger, at);
@@ -47,7 +50,7 @@ function ringTimes(slot: Slot, ledger: Ledger, snapshot: Snapshot, now: number):
   const witnesses = needsGuards ? snapshot.slots.filter(({ group }) => group === slot.group) : [slot];
   const rangAt = Math.min(...witnesses.flatMap((each) => surpriseAt(each, ledger, snapshot, now) ?? []));
   if (rangAt === Infinity) return times;
-  const laterWeeks = slot.trigger.kind === 'weekly' ? times.filter((at) => at > rangAt + MINUTE) : [];
+  const laterWeeks = slot.trigger.kind === 'weekly' ? times.filter((at) => at > rangAt + EARLINESS) : [];
   return [rangAt, ...laterWeeks];
 }
 

@@ -50,8 +50,8 @@ export function expectAlarms(now: () => number) {
     nextDueAt: () => Math.min(...enabled().map(({ isPromised, dueAt }) => (isPromised ? dueAt : Infinity))),
 
     /** The app said that all is well, so what is listed must ring, and nothing else. */
-    promise() {
-      leftovers = [];
+    promise({ keepsLeftovers }) {
+      if (!keepsLeftovers) leftovers = [];
       for (const alarm of enabled().filter(({ isPromised, mayBeSpent }) => !isPromised && !mayBeSpent)) {
         Object.assign(alarm, { isPromised: true, ...dueAfter(alarm, now()) });
       }

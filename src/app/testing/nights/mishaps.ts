@@ -13,6 +13,7 @@ export function createWire({ methods, now, suspend }) {
   const delivered = new Map();
   let calls = 0;
   let reportDeath;
+  let reportBrokenPromise;
 
   async function pass(name: string, call: () => Promise<unknown>, canFail: boolean) {
     if (wire.isDead) return never();
@@ -26,7 +27,8 @@ export function createWire({ methods, now, suspend }) {
     const result = await call();
     if (turn === 'killedAfter') return die();
     if (fails) throw new Error('The system failed.');
-    if (turn === 'suspendedAfter') await suspend(mishap.seconds);
+    // Thrown into the app, a broken promise would pass for a failure of the system.
+    if (turn === 'suspendedAfter') await suspend(mishap.seconds).catch(reportBrokenPromise);
     return result;
   }
 
@@ -58,7 +60,7 @@ export function createWire({ methods, now, suspend }) {
     /** Whether this move's mishap kept the app from seeing or doing something. */
     hasStruck: false,
     isDead: false,
-    death: new Promise((resolve) => (reportDeath = resolve)),
+    death: new Promise((...settle) => ([reportDeath, reportBrokenPromise] = settle)),
     begin(mishap) {
       Object.assign(wire, { mishap, hasStruck: false });
       calls = 0;

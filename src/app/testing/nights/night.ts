@@ -35,6 +35,7 @@ export function createNight(platform, at: string, tally: (event: string) => void
 
   async function suspend(seconds: number) {
     await checkStored();
+    watch.noteMishap(mishap);
     await wait(seconds * SECOND, { tellsApp: false });
   }
 
@@ -56,7 +57,8 @@ export function createNight(platform, at: string, tally: (event: string) => void
     const result = await Promise.race([command(core), wire.death]);
     const stored = await checkStored();
     if (wire.isDead) app = null;
-    if (wire.hasStruck) watch.noteMishap(mishap, { isConfirmed: result?.ok });
+    if (wire.hasStruck) tally(mishap.type);
+    if (wire.hasStruck) watch.noteMishap(mishap);
     else await watch.checkCleanRun(core.store.getState(), stored);
     await watch.checkGuarded();
     return { result, isStored: findChange === null, isClean: !wire.hasStruck };

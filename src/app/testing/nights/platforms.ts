@@ -50,6 +50,7 @@ export const ios = () => ({
       },
       newRings: async () =>
         alarmKit.started.splice(0).map((id) => phone.slots().find((slot) => slot.id === id).payload),
+      holdsInstants: () => [...alarmKit.alarms.values()].some(({ trigger }) => trigger.kind === 'instant'),
       nextFollowUpAt: async () => Math.min(...[...alarmKit.alarms.values()].map(({ dueAt }) => dueAt)),
     };
   },

@@ -29,6 +29,7 @@ export function expectSession(now: () => number, runsCodeAtRingTime: boolean) {
   /** All since the app last ran unhindered. */
   let hasNewAlarm = false;
   let hasStop = false;
+  let hasClockMoved = false;
   let mayHaveStrays = false;
 
   const mustBeOpen = () => now() < session.openUntil;
@@ -44,6 +45,7 @@ export function expectSession(now: () => number, runsCodeAtRingTime: boolean) {
 
   /** iOS works out from the clock and the permission that an alarm rang, unless a stop proves it. */
   function loseUnprovenRing() {
+    if (hasNewAlarm) session.isReal = false;
     if (hasNewAlarm && !hasStop) session.openUntil = -Infinity;
   }
 
@@ -77,6 +79,8 @@ export function expectSession(now: () => number, runsCodeAtRingTime: boolean) {
       session.mostRings += rings;
       if (payload.role === 'followUp') {
         assert(mayBeOpen() || mayHaveStrays, '3: a follow-up rang for a session that has ended');
+        // iOS takes a guard that rings out of its time as proof that its alarm rang.
+        if (hasClockMoved && !mayBeOpen()) mayTouch();
         return;
       }
       // A test adds no time to a session that is open.
@@ -101,7 +105,7 @@ export function expectSession(now: () => number, runsCodeAtRingTime: boolean) {
       session.openUntil = Math.min(session.openUntil, now() + FOUR_HOURS);
       if (runsCodeAtRingTime) return;
       Object.assign(session, { guardedUntil: -Infinity, mostRings: Infinity });
-      mayHaveStrays = true;
+      hasClockMoved = mayHaveStrays = true;
       loseUnprovenRing();
     },
 
@@ -131,7 +135,9 @@ export function expectSession(now: () => number, runsCodeAtRingTime: boolean) {
     checkShown(shown, isAllowed: boolean) {
       assert(shown || !mustBeOpen(), '2: the session ended without an answer');
       assert(!shown || mayBeOpen(), '3: a session is open that should have ended');
-      hasNewAlarm = hasStop = mayHaveStrays = false;
+      hasNewAlarm = hasStop = hasClockMoved = false;
+      // Without the permission the system lists nothing, so nothing can be cancelled.
+      mayHaveStrays &&= !isAllowed;
       if (!shown) return void (session = { ...NONE });
 
       assert(shown.ringCount <= session.mostRings, '5: a ring was counted twice');

@@ -125,6 +125,8 @@ export function createWatch({ runsCodeAtRingTime }, system, storage, tally: (eve
       if (wasOpen && records.session.state === 'missed') tally('missed');
       wasOpen = shown !== null;
       lastRun = { isClean: true, cleanAt: now(), isClockSetBack: false, hasGuardsAdrift: false };
+      // A test that is overdue is armed for a moment from now.
+      if (records.ringLog.testAt !== null && testAt === Infinity) testAt = now() + 2 * SECOND;
       assert(!hasSchedulerFault, '4: the app reports a fault of the system');
       assert.deepEqual(stored.session, records.session, '5: the session is not stored');
       session.checkShown(shown, isAllowed);

@@ -1,6 +1,6 @@
 import { generateProblem } from '../src/app/problems';
 import { DEFAULT_RECORDS } from '../src/database/records';
-import { expect, sessionWith, test } from './support/app';
+import { expect, onlyTopic, sessionWith, test } from './support/app';
 import { submitAnswer, typeAnswer } from './support/keypad';
 
 const problemWith = (answerExpr, answerValue) => ({
@@ -63,16 +63,22 @@ test('a malformed answer is explained, costs nothing and can be mended', async (
   await expect.poll(() => attempts(app)).toEqual([['√(2)/3', true]]);
 });
 
-test('a screen reader can hear the problem and solve it by labels alone', async ({ app, page }) => {
-  const problem = generateProblem('trigExp', 10, 'answers');
-  await app.open({ session: sessionWith(problem) });
+test('a whole session can be heard and solved by labels alone', async ({ app, page }) => {
+  await app.wakeUp({ topics: onlyTopic('trigExp', 10) });
+  await app.press('Stop');
+  await expect(page.getByRole('timer', { name: 'Rings again in' })).toBeVisible();
+  const { problem } = await app.session();
   await expect(page.getByRole('img', { name: problem.spoken })).toBeVisible();
   await expect(answerField(page)).toHaveAccessibleName('Your answer: blank');
   await typeAnswer(page, 'π/');
   await expect(answerField(page)).toHaveAccessibleName(
     'Your answer: fraction, pi, over blank cursor, end fraction',
   );
+  await app.answerWrongly();
+  await expect(page.getByRole('alert').getByRole('img')).toHaveAccessibleName(problem.answer.spoken);
   await app.answerRightly();
+  await app.press('Done');
+  await expect(app.button('Add alarm')).toBeVisible();
 });
 
 test('a wrong answer brings a new problem and an empty field, and no page reloads', async ({ app, page }) => {

@@ -123,3 +123,38 @@ test('a page that dies is restarted, and one that keeps dying gives way to text'
   await expect(app.text(DETERMINANT.text)).toBeVisible();
   await app.answerRightly();
 });
+
+test.describe('a crash while drawing', () => {
+  test.afterEach(({ faults }) => {
+    const logged = faults.splice(0);
+    expect(logged).not.toEqual([]);
+    expect(logged.filter((fault) => !fault.includes('Planted'))).toEqual([]);
+  });
+
+  test('one problem brings another', async ({ app, page }) => {
+    await page.addInitScript((spoken) => {
+      const { setAttribute } = Element.prototype;
+      Element.prototype.setAttribute = function (name, value) {
+        if (value === spoken) throw new Error('Planted');
+        setAttribute.call(this, name, value);
+      };
+    }, DETERMINANT.spoken);
+    await app.open({ session: sessionWith(DETERMINANT) });
+    await expect.poll(async () => (await app.session()).problem.seed).not.toBe(DETERMINANT.seed);
+    await pageOf(problemBox(page, (await app.session()).problem));
+    await app.answerRightly();
+  });
+
+  test('every formula leaves the problem as text', async ({ app, page }) => {
+    await page.addInitScript(() => {
+      if (window === window.top) return;
+      Element.prototype.before = () => {
+        throw new Error('Planted');
+      };
+    });
+    await app.open({ session: sessionWith(DETERMINANT) });
+    await expect(app.text(DETERMINANT.text)).toBeVisible();
+    await expect(page.locator('iframe')).toHaveCount(0);
+    await app.answerRightly();
+  });
+});

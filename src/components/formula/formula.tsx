@@ -1,4 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Typeset } from '../../database/vocabulary';
@@ -51,7 +52,9 @@ export function Formula({ formula, fontSize = 20, align = 'center', maxHeight, f
     >
       <View aria-hidden style={[styles.page, showsText && styles.unseen]}>
         {page.pageKey !== undefined && (
-          <PageView key={page.pageKey} drawing={drawing} onReport={page.onReport} onDeath={page.onDeath} />
+          <ErrorBoundary key={page.pageKey} fallback={null} onError={page.onDeath}>
+            <PageView drawing={drawing} onReport={page.onReport} onDeath={page.onDeath} />
+          </ErrorBoundary>
         )}
       </View>
       {text && fill ? (

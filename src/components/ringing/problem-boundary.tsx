@@ -1,9 +1,10 @@
-import { Component, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 
 import { Button } from '../button';
 import { EmptyState } from '../empty-state';
 
-/** After this many crashes in a row the sleeper is asked, so that a lasting fault cannot spin. */
+/** After this many crashes the sleeper is asked, so that a lasting fault cannot spin. */
 const AUTOMATIC_RETRIES = 3;
 
 interface Props {
@@ -13,34 +14,20 @@ interface Props {
   children: ReactNode;
 }
 
-interface State {
-  seed: string;
-  hasCrashed: boolean;
-}
-
 /** Turns a crash while drawing a problem into a request for another. */
-export class ProblemBoundary extends Component<Props, State> {
-  state = { seed: this.props.seed, hasCrashed: false };
-  private crashes = 0;
-
-  static getDerivedStateFromProps({ seed }: Props, state: State): State | null {
-    return seed === state.seed ? null : { seed, hasCrashed: false };
-  }
-
-  static getDerivedStateFromError(): Partial<State> {
-    return { hasCrashed: true };
-  }
-
-  componentDidCatch(): void {
-    if (++this.crashes <= AUTOMATIC_RETRIES) this.props.onReplace();
-  }
-
-  render(): ReactNode {
-    if (!this.state.hasCrashed) return this.props.children;
-    return (
-      <EmptyState icon="alert-triangle" title="This problem can't be shown">
-        <Button kind="primary" label="Try another problem" onPress={this.props.onReplace} />
-      </EmptyState>
-    );
-  }
+export function ProblemBoundary({ seed, onReplace, children }: Props): ReactElement {
+  const crashes = useRef(0);
+  return (
+    <ErrorBoundary
+      resetKeys={[seed]}
+      onError={() => ++crashes.current <= AUTOMATIC_RETRIES && onReplace()}
+      fallback={
+        <EmptyState icon="alert-triangle" title="This problem can't be shown">
+          <Button kind="primary" label="Try another problem" onPress={onReplace} />
+        </EmptyState>
+      }
+    >
+      {children}
+    </ErrorBoundary>
+  );
 }

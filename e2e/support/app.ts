@@ -2,8 +2,8 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
 import { NEW_ALARM } from '../../src/app/alarms/alarm-rules';
-import { nextSession } from '../../src/app/ring/session';
-import { DEFAULT_RECORDS, valuesByKey } from '../../src/database/records';
+import { onboardedTexts, solving } from '../../src/app/testing/stored';
+import { DEFAULT_RECORDS } from '../../src/database/records';
 import { storedHistory } from '../../src/database/testing/memory-store';
 import { DAY, MINUTE } from '../../src/utils/time';
 import { submitAnswer } from './keypad';
@@ -29,19 +29,7 @@ export const onlyTopic = (topicId, internalLevel = 1) =>
   DEFAULT_RECORDS.topics.map(({ id }) => ({ id, excluded: id !== topicId, internalLevel }));
 
 /** A stored session that is solving this problem. */
-export function sessionWith(problem, more = {}) {
-  const { topicId, level } = problem;
-  const alarm = { alarmId: 'gone', label: '', soundId: 'bells', isTest: false };
-  const opening = {
-    id: 'session',
-    topicId,
-    baseLevel: level,
-    startingInternalLevel: 1,
-    rules: DEFAULT_RECORDS.settings,
-  };
-  const ringing = nextSession(null, { type: 'alarmRang', alarm, opening }, START);
-  return { ...nextSession(ringing, { type: 'stopped' }, START), problem, ...more };
-}
+export const sessionWith = (problem, more = {}) => ({ ...solving(problem, START), ...more });
 
 function driveApp(page: Page) {
   const texts = async () => new Map<string, string>(await page.evaluate(() => Object.entries(localStorage)));
@@ -55,17 +43,7 @@ function driveApp(page: Page) {
      * onboarding; null is a fresh install. `texts` are stored as they are.
      */
     async open(records: any = {}, { path = '/', at = START, texts: raw = {} } = {}) {
-      const settings = {
-        ...DEFAULT_RECORDS.settings,
-        onboarded: true,
-        levelCheckTakes: 1,
-        ...records?.settings,
-      };
-      const values = records ? [...valuesByKey({ ...DEFAULT_RECORDS, ...records, settings })] : [];
-      const stored = {
-        ...Object.fromEntries(values.map(([key, value]) => [key, JSON.stringify(value)])),
-        ...raw,
-      };
+      const stored = { ...(records && onboardedTexts(records)), ...raw };
       await page.clock.install({ time: at });
       await page.addInitScript(
         (entries) => {

@@ -1,12 +1,10 @@
-import { generateProblem, MAX_LEVEL, MIN_LEVEL, type Problem, TOPIC_IDS } from '../../src/app/problems';
+import { generateProblem, LEVELS, type Problem, TOPIC_IDS } from '../../src/app/problems';
 import { range } from '../../src/app/problems/family';
 
 const SEEDS = [...range(1, 97).map(String), '', '7c9e6679-7425-40de-944b-e07fc1f90ae7', 'π😴'];
 
 export function sampleProblems(): Problem[] {
   return TOPIC_IDS.flatMap((topicId) =>
-    range(MIN_LEVEL, MAX_LEVEL).flatMap((level) =>
-      SEEDS.map((seed) => generateProblem(topicId, level, seed)),
-    ),
+    LEVELS.flatMap((level) => SEEDS.map((seed) => generateProblem(topicId, level, seed))),
   );
 }

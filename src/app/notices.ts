@@ -1,10 +1,23 @@
 import { formatDay, formatTime, timeOfDay } from '../utils/time-format';
-import { dismissDamage, dismissMissed, requestPermission } from './alarms/commands';
-import type { AppState, Core } from './core';
+import type { AppState, Core, EditResult } from './core';
 
 export interface AppNotice {
   message: string;
   action?: { label: string; run: (core: Core) => Promise<unknown> };
+}
+
+function dismissMissed(core: Core): Promise<EditResult> {
+  return core.edit((records) => ({ ...records, ringLog: { ...records.ringLog, missedAt: null } }));
+}
+
+function dismissDamage(core: Core): Promise<EditResult> {
+  return core.edit((records) => ({ ...records, damagedKeys: [] }));
+}
+
+/** Shows the system's own prompts, where it still will. */
+async function requestPermission(core: Core): Promise<void> {
+  await core.scheduler.requestPermission().catch(() => {});
+  await core.sync();
 }
 
 const RETRY = { label: 'Try again', run: (core: Core) => core.sync() };

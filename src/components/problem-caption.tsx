@@ -3,10 +3,17 @@ import type { ReactElement } from 'react';
 import { topicName } from '../app/problems';
 import type { Problem } from '../database/vocabulary';
 import { Text } from './text';
+import { textGrowth } from './theme';
 
 export function ProblemCaption({ problem }: { problem: Problem }): ReactElement {
   return (
-    <Text variant="caption" color="faint" centered numberOfLines={1} maxFontSizeMultiplier={1.2}>
+    <Text
+      variant="caption"
+      color="faint"
+      centered
+      numberOfLines={1}
+      maxFontSizeMultiplier={textGrowth.slight}
+    >
       {topicName(problem.topicId)} · Level {problem.level}
     </Text>
   );

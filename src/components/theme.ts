@@ -47,8 +47,14 @@ export const typeScale = {
   caption: { fontSize: 14, lineHeight: 19 },
 } satisfies Record<string, TextStyle>;
 
-/** The most that text grows with the phone's text size: less where it is large already or cannot scroll away. */
-export const textGrowth = { free: 2, tight: 1.3 } as const;
+/** The most that text grows with the phone's text size. */
+export const textGrowth = {
+  free: 2,
+  /** Where it is large already, or cannot scroll away. */
+  tight: 1.3,
+  /** On a key, or on one line over a problem. */
+  slight: 1.2,
+} as const;
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 

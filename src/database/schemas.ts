@@ -160,7 +160,6 @@ const attemptSchema = v.object({
 export type Attempt = v.InferOutput<typeof attemptSchema>;
 
 const snapshotSchema = v.object({ kind: v.literal('snapshot'), topicId, internalLevel, at: instant });
-export type LevelSnapshot = v.InferOutput<typeof snapshotSchema>;
 
 export const historyEntrySchema = v.variant('kind', [attemptSchema, snapshotSchema]);
 export type HistoryEntry = v.InferOutput<typeof historyEntrySchema>;

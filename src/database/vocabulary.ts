@@ -14,6 +14,7 @@ export type TopicId = (typeof TOPIC_IDS)[number];
 
 export const MIN_LEVEL = 1;
 export const MAX_LEVEL = 10;
+export const LEVELS = Array.from({ length: MAX_LEVEL }, (_, index) => MIN_LEVEL + index);
 
 export const LOG_NOTATIONS = ['lnLog', 'logLog10'] as const;
 export type LogNotation = (typeof LOG_NOTATIONS)[number];

@@ -2,8 +2,6 @@ export interface Random {
   /** A whole number from `min` to `max`, both included. */
   integer(min: number, max: number): number;
   pick<T>(items: readonly T[]): T;
-  /** A copy of `items` in random order. */
-  shuffle<T>(items: readonly T[]): T[];
 }
 
 /** Spreads each input bit over all 32 output bits (the finaliser of MurmurHash3). */
@@ -24,12 +22,5 @@ export function createRandom(seed: string): Random {
     return min + Math.floor((scramble(state) / 0x100000000) * (max - min + 1));
   };
 
-  return {
-    integer,
-    pick: (items) => items[integer(0, items.length - 1)]!,
-    shuffle(items) {
-      const left = [...items];
-      return items.map(() => left.splice(integer(0, left.length - 1), 1)[0]!);
-    },
-  };
+  return { integer, pick: (items) => items[integer(0, items.length - 1)]! };
 }

@@ -34,17 +34,3 @@ export function startTestAlarm(core: Core): Promise<EditResult> {
     ringLog: { ...records.ringLog, testAt: now + TEST_DELAY },
   }));
 }
-
-export function dismissMissed(core: Core): Promise<EditResult> {
-  return core.edit((records) => ({ ...records, ringLog: { ...records.ringLog, missedAt: null } }));
-}
-
-export function dismissDamage(core: Core): Promise<EditResult> {
-  return core.edit((records) => ({ ...records, damagedKeys: [] }));
-}
-
-/** Shows the system's own prompts, where it still will. */
-export async function requestPermission(core: Core): Promise<void> {
-  await core.scheduler.requestPermission().catch(() => {});
-  await core.sync();
-}

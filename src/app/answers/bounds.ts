@@ -9,7 +9,7 @@ export interface Bounds {
   high: Decimal;
 }
 
-export const OUT_OF_REACH = 'These numbers are too large or too small to check: simplify first';
+const OUT_OF_REACH = 'These numbers are too large or too small to check: simplify first';
 const DIVIDES_BY_ZERO = 'This divides by zero';
 
 const DIGITS = 420;

@@ -1,10 +1,10 @@
 import { checkAnswer, draftToInput } from '.';
-import { generateProblem, MAX_LEVEL, TOPIC_IDS } from '../problems';
+import { generateProblem, LEVELS, TOPIC_IDS } from '../problems';
 import { typed } from './testing/typing';
 
 const SEEDS_A_CELL = 12;
 
-const cells = TOPIC_IDS.flatMap((topicId) => Array.from({ length: MAX_LEVEL }, (_, at) => [topicId, at + 1]));
+const cells = TOPIC_IDS.flatMap((topicId) => LEVELS.map((level) => [topicId, level]));
 
 /** The answer with one sign turned or one number raised by one, in every possible place. */
 function slips(answer) {

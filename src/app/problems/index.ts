@@ -3,7 +3,7 @@ import { createRandom } from '../../utils/random';
 import { levelOf, pose, topicOf } from './ladder';
 import { typeset, writeOut } from './write-out';
 
-export { MAX_LEVEL, MIN_LEVEL, TOPIC_IDS } from '../../database/vocabulary';
+export { LEVELS, MAX_LEVEL, MIN_LEVEL, TOPIC_IDS } from '../../database/vocabulary';
 export type { LogNotation, Problem, TopicId, Typeset } from '../../database/vocabulary';
 
 /** The same topic, level and seed always give the same problem. The notation only changes how it is written. */

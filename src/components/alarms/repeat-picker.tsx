@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { DAY_NAMES, MONDAY_FIRST, REPEAT_NAMES, repeatDays, type Repeat } from '../../app/alarms/repeat';
+import {
+  DAY_NAMES,
+  MONDAY_FIRST,
+  REPEAT_NAMES,
+  repeatDays,
+  SHORT_DAY_NAMES,
+  type Repeat,
+} from '../../app/alarms/repeat';
 import { Chips } from '../chips';
 import { Section } from '../section';
 import { space } from '../theme';
@@ -12,7 +19,7 @@ const TYPES = Object.entries(REPEAT_NAMES).map(([value, label]) => ({
 }));
 const DAYS = MONDAY_FIRST.map((value) => ({
   value,
-  label: DAY_NAMES[value]?.slice(0, 3) ?? '',
+  label: SHORT_DAY_NAMES[value] ?? '',
   spoken: DAY_NAMES[value],
 }));
 

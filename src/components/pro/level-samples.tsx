@@ -1,17 +1,9 @@
 import type { ReactElement } from 'react';
 
-import {
-  describeLevel,
-  generateProblem,
-  MAX_LEVEL,
-  type LogNotation,
-  type TopicId,
-} from '../../app/problems';
+import { describeLevel, generateProblem, LEVELS, type LogNotation, type TopicId } from '../../app/problems';
 import { Formula } from '../formula/formula';
 import { Section } from '../section';
 import { Text } from '../text';
-
-const LEVELS = Array.from({ length: MAX_LEVEL }, (_, index) => index + 1);
 
 interface Props {
   topicId: TopicId;

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { BarChart, LineChart } from 'react-native-gifted-charts';
 
-import { MAX_LEVEL, TOPIC_IDS, topicName } from '../../app/problems';
+import { LEVELS, MAX_LEVEL, TOPIC_IDS, topicName } from '../../app/problems';
 import { gapsByDate } from '../../app/stats/timeline';
 import type { Summary } from '../../database/summary-schema';
 import { formatDate } from '../../utils/time-format';
@@ -48,12 +48,12 @@ export function StatsCharts({ summary }: { summary: Summary }): ReactElement {
     `${topicName(topicId)}: from ${first.internalLevel} on ${formatDate(first.at)} to ${last.internalLevel} on ${formatDate(last.at)}`;
   // The chart ends at its last gap, which must hold half of the last dot.
   const gaps = [...gapsByDate(points, width - 2 * INSET), INSET];
-  const bars = Array.from({ length: MAX_LEVEL }, (_, index) => {
-    const { right, asked } = summary.accuracy[index + 1] ?? { right: 0, asked: 0 };
+  const bars = LEVELS.map((level) => {
+    const { right, asked } = summary.accuracy[level] ?? { right: 0, asked: 0 };
     return {
-      label: String(index + 1),
+      label: String(level),
       value: asked && (100 * right) / asked,
-      spoken: `Level ${index + 1}: ${right} of ${asked}`,
+      spoken: `Level ${level}: ${right} of ${asked}`,
     };
   });
   const slot = (width - INSET) / MAX_LEVEL;

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../text';
-import { MIN_TARGET, space } from '../theme';
+import { MIN_TARGET, space, textGrowth } from '../theme';
 import { AnswerField } from './answer-field';
 import { HardwareKeyboard } from './hardware-keyboard';
 import { KEY_INSET, KEY_ROWS, Keypad } from './keypad';
@@ -38,7 +38,7 @@ export function AnswerArea({ cover, ...options }: AnswerAreaProps): ReactElement
           variant="label"
           color="wrong"
           centered
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={textGrowth.tight}
           style={styles.message}
         >
           {message}

@@ -5,7 +5,7 @@ import { typesetDraft } from '../../app/answers';
 import type { Draft, LogNotation } from '../../database/vocabulary';
 import { Formula } from '../formula/formula';
 import { Text } from '../text';
-import { outline, space, useColors } from '../theme';
+import { outline, space, textGrowth, useColors } from '../theme';
 import { KEY_INSET } from './keypad';
 
 interface Props {
@@ -39,7 +39,7 @@ const Hint = memo(function Hint({ isShown }: { isShown: boolean }): ReactElement
       aria-hidden
       variant="caption"
       color="faint"
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={textGrowth.tight}
       style={[styles.hint, { opacity: isShown ? 1 : 0 }]}
     >
       Your answer

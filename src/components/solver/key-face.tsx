@@ -4,16 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import type { KeyId } from '../../app/answers';
 import { Icon, type IconName } from '../icon';
 import { Text } from '../text';
-import { SLAB_FONT, useColors } from '../theme';
+import { SLAB_FONT, textGrowth, useColors } from '../theme';
 
 const ICONS: Partial<Record<KeyId, IconName>> = {
   left: 'arrow-left',
   right: 'arrow-right',
   backspace: 'delete',
 };
-
-/** A key cannot grow with the text size, so its face grows only as far as the key allows. */
-const MAX_GROWTH = 1.2;
 
 export const KeyFace = memo(function KeyFace({ id, face }: { id: KeyId; face: string }): ReactElement {
   const { chalk } = useColors();
@@ -40,7 +37,7 @@ export const KeyFace = memo(function KeyFace({ id, face }: { id: KeyId; face: st
   return (
     <Text
       color={id === 'clear' ? 'accent' : 'chalk'}
-      maxFontSizeMultiplier={MAX_GROWTH}
+      maxFontSizeMultiplier={textGrowth.slight}
       numberOfLines={1}
       style={face.length > 1 ? styles.word : styles.sign}
     >

@@ -5,7 +5,7 @@ import { KEYS_IN, type KeyId } from '../../app/answers';
 import type { LogNotation } from '../../database/vocabulary';
 import { shieldTap } from '../tap-shield';
 import { Text } from '../text';
-import { outline, PRESSED_OPACITY, useColors } from '../theme';
+import { outline, PRESSED_OPACITY, textGrowth, useColors } from '../theme';
 import { KeyFace } from './key-face';
 
 /** Clear stands far from Backspace and Submit. Submit fills the last row. */
@@ -72,7 +72,7 @@ export const Keypad = memo(function Keypad({ notation, onKey, onSubmit }: Props)
             pressed && { opacity: PRESSED_OPACITY },
           ]}
         >
-          <Text variant="label" color="onAction" maxFontSizeMultiplier={1.4} numberOfLines={1}>
+          <Text variant="label" color="onAction" maxFontSizeMultiplier={textGrowth.tight} numberOfLines={1}>
             Submit
           </Text>
         </View>

@@ -4,10 +4,9 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { Typeset } from '../../database/vocabulary';
 import { Formula } from '../formula/formula';
 import { Text } from '../text';
-import { space } from '../theme';
+import { space, textGrowth } from '../theme';
 
 const HEIGHT = 42;
-const MAX_GROWTH = 1.2;
 
 /** "Not quite", with the answer to the problem just missed. */
 export function MissNotice({ answer }: { answer: Typeset }): ReactElement {
@@ -17,10 +16,10 @@ export function MissNotice({ answer }: { answer: Typeset }): ReactElement {
 
   return (
     <View role="alert" style={styles.notice}>
-      <Text variant="label" color="wrong" maxFontSizeMultiplier={MAX_GROWTH}>
+      <Text variant="label" color="wrong" maxFontSizeMultiplier={textGrowth.slight}>
         Not quite
       </Text>
-      <Text variant="caption" color="faint" maxFontSizeMultiplier={MAX_GROWTH}>
+      <Text variant="caption" color="faint" maxFontSizeMultiplier={textGrowth.slight}>
         It was
       </Text>
       <View style={styles.answer}>

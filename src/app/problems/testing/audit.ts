@@ -1,17 +1,16 @@
 import katex from 'katex';
-import { LOG_NOTATIONS, MAX_LEVEL, MIN_LEVEL, TOPIC_IDS, type TopicId } from '../../../database/vocabulary';
+import { LOG_NOTATIONS, LEVELS, TOPIC_IDS, type TopicId } from '../../../database/vocabulary';
 import type { Statement } from '../../../utils/expression/statement';
 import type { Expression } from '../../../utils/expression/tree';
 import { checkAnswer } from '../../answers';
 import { type Answer, SMALLEST_TERM_SHARE } from '../fair-answer';
-import { range } from '../family';
 import { writeOut } from '../write-out';
 import { numberOf, subtrees } from './numeric';
 import { oracle } from './oracle';
 import { readExpression, readStatement } from './read-latex';
 
 export const CELLS = TOPIC_IDS.flatMap((topicId) =>
-  range(MIN_LEVEL, MAX_LEVEL).map((level): [TopicId, number] => [topicId, level]),
+  LEVELS.map((level): [TopicId, number] => [topicId, level]),
 );
 
 /** A tenth of what the checker allows. */

@@ -1,6 +1,7 @@
 import { addMinutes } from '../../../utils/time';
 import { dueTime } from '../due-time';
-import type { IosModule } from '../native-module';
+import type { IosModule, Phone } from '../native-module';
+import { isStale } from '../read-fresh';
 import type { Ledger } from './ledger';
 import { isFollowUp, planSlots, slotKey } from './plan';
 import type { Slot, Snapshot } from './slot';
@@ -22,12 +23,15 @@ function ringSlotIds({ ring, alerting, alarms, spent, seenUntil }: Ledger, held:
   return mayStartLate || mayBeStopped ? [...alerting, ring.slotId] : alerting;
 }
 
-/** Changes only the differences, because wholesale rescheduling makes AlarmKit misfire. The new comes first. */
+/**
+ * Changes only the differences, because wholesale rescheduling makes AlarmKit misfire. The new comes first.
+ * It breaks off once the ledger is stale, as when the app is suspended, because slots may have rung since.
+ */
 export async function applyPlan(
   native: IosModule,
   snapshot: Snapshot,
   ledger: Ledger,
-  newId: () => string,
+  { now, newId }: Phone,
 ): Promise<Failures> {
   const failures: Failures = { refused: new Map(), stuck: [] };
   const waiting = snapshot.slots.filter(({ id }) => snapshot.held.includes(id) && !ledger.spent.includes(id));
@@ -43,11 +47,13 @@ export async function applyPlan(
 
   const dueAt = ({ trigger }: Pick<Slot, 'trigger'>): number => dueTime(trigger, ledger.seenUntil);
   async function disarm(id: string): Promise<void> {
+    if (isStale(ledger.seenUntil, now())) return;
     obsolete.delete(id);
     await native.disarm(id).catch((error: unknown) => failures.stuck.push(error));
   }
 
   for (const { neededBy, key, ...slot } of planned) {
+    if (isStale(ledger.seenUntil, now())) break;
     if (idsByKey.has(key)) continue;
     const id = newId();
     const replaced = waiting.filter((old) => obsolete.has(old.id) && dueAt(old) === dueAt(slot));

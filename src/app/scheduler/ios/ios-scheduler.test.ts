@@ -199,6 +199,30 @@ describe('after the clock is set back', () => {
   });
 });
 
+describe('suspended in the middle of a call until after the alarm', () => {
+  function suspendAfterCommit() {
+    const { commit } = phone.native;
+    jest
+      .spyOn(phone.native, 'commit')
+      .mockImplementationOnce((...args) => commit(...args).then(() => phone.advanceTo(today('06:31'))));
+  }
+
+  it('an alarm that was being armed has not rung', async () => {
+    suspendAfterCommit();
+    await phone.scheduler.schedule(once(6, 30), payload);
+    expect(await journalOf(phone)).toEqual([]);
+    await phone.advanceTo('2027-01-07T06:30');
+    expect(await journalOf(phone)).toEqual(['Thu 06:30 alarm rang']);
+  });
+
+  it('the ring of an alarm that was being cancelled is not forgotten', async () => {
+    const id = await phone.scheduler.schedule(weekly(6, 30), payload);
+    suspendAfterCommit();
+    await phone.scheduler.cancel(id);
+    expect(await journalOf(phone)).toEqual(['Wed 06:30 alarm rang']);
+  });
+});
+
 describe('when AlarmKit refuses to arm', () => {
   const refuse = () => jest.spyOn(phone.native, 'arm').mockRejectedValue(new Error('Busy.'));
 

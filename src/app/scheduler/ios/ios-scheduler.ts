@@ -1,6 +1,6 @@
 import { createChangeListeners } from '../change-listeners';
 import type { IosModule, Phone } from '../native-module';
-import { readFresh } from '../read-fresh';
+import { isStale, readFresh } from '../read-fresh';
 import type { Scheduler, SchedulerState } from '../scheduler';
 import { applyPlan, type Failures } from './apply-plan';
 import { catchUp, soundingRingId, type Ledger } from './ledger';
@@ -48,8 +48,8 @@ export function createIosScheduler(native: IosModule, phone: Phone): Scheduler {
     // The alarms are kept, unlisted, in case the system brings them back with the permission.
     if (permission !== 'granted') return { state: { ...state, armed: [] }, refused: new Map(), stuck: [] };
 
-    const failures = await applyPlan(native, snapshot, ledger, phone.newId);
-    if (failures.refused.size === 0) {
+    const failures = await applyPlan(native, snapshot, ledger, phone);
+    if (failures.refused.size === 0 && !isStale(ledger.seenUntil, phone.now())) {
       const strays = failures.stuck.length > 0 && { hasStrays: true };
       return { state: { ...state, armed: ledger.alarms, ...strays }, ...failures };
     }

@@ -46,7 +46,6 @@ export function expectAlarms(now: () => number) {
     },
     remove: retire,
     get: (id: string) => alarms.get(id),
-    isCurrent: (label: string) => enabled().some((alarm) => alarm.label === label),
     nextDueAt: () => Math.min(...enabled().map(({ isPromised, dueAt }) => (isPromised ? dueAt : Infinity))),
 
     /** The app said that all is well, so what is listed must ring, and nothing else. */

@@ -50,10 +50,8 @@ export function createWatch({ runsCodeAtRingTime }, system, storage, tally: (eve
     if ((alarms.passDue() || isTestDue) && !(isOnTime && isAlarmRinging)) session.mayOpen();
     if (now() >= testAt) testAt = Infinity;
 
-    // iOS dates a ring by its due time, which a moved clock may have left far behind or already used, and
-    // forgets the ring of an alarm that it was in the middle of cancelling.
-    const isRetired = ({ role, label }) => role === 'alarm' && !alarms.isCurrent(label);
-    const isUnsure = !runsCodeAtRingTime && (!isOnTime || lastRun.isClockSetBack || payloads.some(isRetired));
+    // iOS dates a ring by its due time, which a moved clock may have left far behind or already used.
+    const isUnsure = !runsCodeAtRingTime && (!isOnTime || lastRun.isClockSetBack);
     if (isUnsure && payloads.length > 0) {
       session.mayOpen();
       alarms.doubtRings();

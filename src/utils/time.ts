@@ -8,7 +8,8 @@ export function addMinutes(instant: number, minutes: number): number {
   return dayjs(instant).add(minutes, 'minute').valueOf();
 }
 
-const offsetAt = (instant: number): number => dayjs(instant).utcOffset() * MINUTE;
+// Not through dayjs, because planning an iPhone's alarms asks this thousands of times.
+const offsetAt = (instant: number): number => -new Date(instant).getTimezoneOffset() * MINUTE;
 
 /** What the local wall clock reads at an instant, written as if it were UTC. */
 export function toWallClock(instant: number): number {

@@ -57,9 +57,12 @@ export function createNight(platform, at: string, tally: (event: string) => void
     const result = await Promise.race([command(core), wire.death]);
     const stored = await checkStored();
     if (wire.isDead) app = null;
-    if (wire.hasStruck) tally(mishap.type);
-    if (wire.hasStruck) watch.noteMishap(mishap);
-    else await watch.checkCleanRun(core.store.getState(), stored);
+    if (wire.hasStruck) {
+      tally(mishap.type);
+      watch.noteMishap(mishap);
+    } else {
+      await watch.checkCleanRun(core.store.getState(), stored);
+    }
     await watch.checkGuarded();
     return { result, isStored: findChange === null, isClean: !wire.hasStruck };
   }

@@ -23,7 +23,13 @@ export function createWatch({ runsCodeAtRingTime }, system, storage, tally: (eve
   let testAt = Infinity;
   let soundsHeard = 0;
   let wasOpen = false;
-  let lastRun = { isClean: false, cleanAt: now(), isClockSetBack: false, hasGuardsAdrift: false };
+  const runJustNow = ({ isClean }) => ({
+    isClean,
+    cleanAt: now(),
+    isClockSetBack: false,
+    hasGuardsAdrift: false,
+  });
+  let lastRun = runJustNow({ isClean: false });
 
   // iOS cannot cancel an alarm while it sounds, since that would end the sound.
   const promiseAlarms = () => alarms.promise({ keepsLeftovers: !runsCodeAtRingTime && !!phone.sound() });
@@ -122,7 +128,7 @@ export function createWatch({ runsCodeAtRingTime }, system, storage, tally: (eve
       const shown = isShown(records.session) ? records.session : null;
       if (wasOpen && records.session.state === 'missed') tally('missed');
       wasOpen = shown !== null;
-      lastRun = { isClean: true, cleanAt: now(), isClockSetBack: false, hasGuardsAdrift: false };
+      lastRun = runJustNow({ isClean: true });
       // A test that is overdue is armed for a moment from now.
       if (records.ringLog.testAt !== null && testAt === Infinity) testAt = now() + 2 * SECOND;
       assert(!hasSchedulerFault, '4: the app reports a fault of the system');
